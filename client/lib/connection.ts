@@ -1,0 +1,21 @@
+import NetInfo from '@react-native-community/netinfo';
+import { onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+/** Starts following the device's connection. Reachability stays off, because it would ping a third party. */
+export function watchConnection(): void {
+  NetInfo.configure({ reachabilityShouldRun: () => false, useNativeReachability: false });
+  NetInfo.addEventListener(({ isConnected }) => onlineManager.setOnline(isConnected !== false));
+}
+
+export function isOnline(): boolean {
+  return onlineManager.isOnline();
+}
+
+export function onConnectionChange(listener: (online: boolean) => void): () => void {
+  return onlineManager.subscribe(listener);
+}
+
+export function useOnline(): boolean {
+  return useSyncExternalStore(onConnectionChange, isOnline);
+}
