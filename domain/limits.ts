@@ -11,6 +11,7 @@ export const MAX_ENTRIES = 15_000;
 export const MAX_WISHES = 2_000;
 export const MAX_IMPORT_MEGABYTES = 10;
 
+export const MIN_PASSWORD_LENGTH = 8;
 export const TRAINER_NAME_LENGTH = { min: 3, max: 20 } as const;
 export const TRAINER_LEVEL = { min: 1, max: 50 } as const;
 export const MAX_FORMER_NAMES = 3;
