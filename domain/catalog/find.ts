@@ -1,0 +1,92 @@
+import { allMoves, allSpecies } from '.';
+import { CREATURE_NAMES } from './names';
+import { FIT, fitOf, lowest, phraseOf, ranked, typosOf, type Phrase } from './rank';
+import type { Move, Species } from './types';
+
+interface NamedSpecies {
+  species: Species;
+  english: Phrase[];
+  translated: Phrase[];
+}
+
+let namedSpecies: NamedSpecies[] | undefined;
+let namedMoves: { move: Move; name: Phrase }[] | undefined;
+
+/** Each name is there alone and with the form's words, so that "vulpix" fits every Vulpix equally well. */
+function nameEverySpecies(): NamedSpecies[] {
+  const creatures = new Map(CREATURE_NAMES.map(([dex, ...names]) => [dex, names.map(phraseOf)]));
+  return allSpecies().map((species) => {
+    const shown = phraseOf(species.name);
+    const [creature = shown, ...translations] = creatures.get(species.dex) ?? [];
+    const form = shown.words.filter((word) => !creature.words.includes(word));
+    if (form.length === 0) return { species, english: [creature], translated: translations };
+
+    function withForm({ words, joined }: Phrase): Phrase {
+      return { words: [...words, ...form], joined: joined + form.join('') };
+    }
+    return {
+      species,
+      english: [creature, shown, withForm(creature)],
+      translated: [...translations, ...translations.map(withForm)],
+    };
+  });
+}
+
+function rankSpecies(score: (named: NamedSpecies) => number): Species[] {
+  namedSpecies ??= nameEverySpecies();
+  return ranked(namedSpecies, score).map(({ species }) => species);
+}
+
+/** A whole translated name ranks just below an English start, and part of one below every English match. */
+function byName(query: Phrase, partsOfTranslations: boolean): Species[] {
+  return rankSpecies(({ english, translated }) => {
+    const inEnglish = lowest(english, (name) => fitOf(query, name));
+    const inTranslation = lowest(translated, (name) => fitOf(query, name));
+    if (inTranslation === FIT.exact) return Math.min(inEnglish, FIT.start + 0.5);
+    return partsOfTranslations ? Math.min(inEnglish, FIT.inside + inTranslation) : inEnglish;
+  });
+}
+
+function byTypos(query: Phrase): Species[] {
+  return rankSpecies(({ english, translated }) =>
+    Math.min(
+      lowest(english, (name) => typosOf(query, name)),
+      lowest(translated, (name) => typosOf(query, name)) + 0.75,
+    ),
+  );
+}
+
+function dexNumberIn({ joined }: Phrase): number | null {
+  return /^\d+$/.test(joined) ? Number(joined) : null;
+}
+
+/** For a picker: every species that the text may mean, best first. No text gives them all. */
+export function findSpecies(text: string): Species[] {
+  const query = phraseOf(text);
+  const dex = dexNumberIn(query);
+  if (query.joined === '' || dex === 0) return [...allSpecies()];
+  if (dex !== null) return allSpecies().filter((species) => String(species.dex).startsWith(String(dex)));
+  const matches = byName(query, true);
+  return matches.length > 0 ? matches : byTypos(query);
+}
+
+/** For filtering a list, where a loose match would be a wrong row: only the best kind of match there is. */
+export function speciesMatching(text: string): Species[] {
+  const query = phraseOf(text);
+  const dex = dexNumberIn(query);
+  if (dex !== null) return allSpecies().filter((species) => species.dex === dex);
+  const matches = byName(query, false);
+  return matches.length > 0 ? matches : findSpecies(text);
+}
+
+/** Every move that the text may mean, best first. No text gives them all, by name. */
+export function findMoves(text: string): Move[] {
+  namedMoves ??= allMoves()
+    .map((move) => ({ move, name: phraseOf(move.name) }))
+    .sort((one, other) => Number(one.move.name > other.move.name) - Number(one.move.name < other.move.name));
+  const query = phraseOf(text);
+  const matches = ranked(namedMoves, ({ name }) => fitOf(query, name));
+  return (matches.length > 0 ? matches : ranked(namedMoves, ({ name }) => typosOf(query, name))).map(
+    ({ move }) => move,
+  );
+}
