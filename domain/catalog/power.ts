@@ -26,7 +26,7 @@ export function combatPower(
 }
 
 /** Whether the CP lies between the weakest and the strongest creature of that species and level. */
-export function withinCpRange(species: Species, level: number, cp: number): boolean {
+function withinCpRange(species: Species, level: number, cp: number): boolean {
   return (
     cp >= combatPower(species, level, [0, 0, 0]) &&
     cp <= combatPower(species, level, [MAX_HIDDEN, MAX_HIDDEN, MAX_HIDDEN])
@@ -60,4 +60,11 @@ export function likelyLevel(species: Species, cp: number): number | null {
     .map((level) => ({ level, ways: waysToReach(species, level, cp) }))
     .sort((one, other) => other.ways - one.ways || one.level - other.level);
   return ranked[0]?.level ?? null;
+}
+
+const WHOLE_LEVELS_FIRST = [...LEVELS.filter(Number.isInteger), ...LEVELS.filter((level) => level % 1 !== 0)];
+
+/** The lowest level whose range of CP holds this one, whole if any is. Cheap enough for every row of a file. */
+export function lowestLevelFor(species: Species, cp: number): number | null {
+  return WHOLE_LEVELS_FIRST.find((level) => withinCpRange(species, level, cp)) ?? null;
 }
