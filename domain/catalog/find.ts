@@ -32,9 +32,9 @@ function nameEverySpecies(): NamedSpecies[] {
   });
 }
 
-function rankSpecies(score: (named: NamedSpecies) => number): Species[] {
+function rankSpecies(score: (named: NamedSpecies) => number, spread?: number): Species[] {
   namedSpecies ??= nameEverySpecies();
-  return ranked(namedSpecies, score).map(({ species }) => species);
+  return ranked(namedSpecies, score, spread).map(({ species }) => species);
 }
 
 /** A whole translated name ranks just below an English start, and part of one below every English match. */
@@ -47,36 +47,47 @@ function byName(query: Phrase, partsOfTranslations: boolean): Species[] {
   });
 }
 
-function byTypos(query: Phrase): Species[] {
-  return rankSpecies(({ english, translated }) =>
-    Math.min(
-      lowest(english, (name) => typosOf(query, name)),
-      lowest(translated, (name) => typosOf(query, name)) + 0.75,
-    ),
+function typosFor(query: Phrase, { english, translated }: NamedSpecies): number {
+  return Math.min(
+    lowest(english, (name) => typosOf(query, name)),
+    lowest(translated, (name) => typosOf(query, name)) + 0.75,
   );
 }
 
-function dexNumberIn({ joined }: Phrase): number | null {
-  return /^\d+$/.test(joined) ? Number(joined) : null;
+/** Null unless the query starts with a number. Words after it narrow the forms, as in "37 alola". */
+function byNumber({ words: [first = '', ...words] }: Phrase, mayBeUnfinished: boolean): Species[] | null {
+  if (!/^\d+$/.test(first)) return null;
+  const digits = first.replace(/^0+/, '');
+  const rest = phraseOf(words.join(' '));
+  return rankSpecies(({ species: { dex }, english }) => {
+    const fits = mayBeUnfinished ? String(dex).startsWith(digits) : String(dex) === digits;
+    return fits ? lowest(english, (name) => fitOf(rest, name)) : FIT.none;
+  });
+}
+
+function orNull<Item>(found: Item[]): Item[] | null {
+  return found.length > 0 ? found : null;
 }
 
 /** For a picker: every species that the text may mean, best first. No text gives them all. */
 export function findSpecies(text: string): Species[] {
   const query = phraseOf(text);
-  const dex = dexNumberIn(query);
-  if (query.joined === '' || dex === 0) return [...allSpecies()];
-  if (dex !== null) return allSpecies().filter((species) => String(species.dex).startsWith(String(dex)));
-  const matches = byName(query, true);
-  return matches.length > 0 ? matches : byTypos(query);
+  if (query.joined === '') return [...allSpecies()];
+  return (
+    byNumber(query, true) ?? orNull(byName(query, true)) ?? rankSpecies((named) => typosFor(query, named))
+  );
 }
 
 /** For filtering a list, where a loose match would be a wrong row: only the best kind of match there is. */
 export function speciesMatching(text: string): Species[] {
   const query = phraseOf(text);
-  const dex = dexNumberIn(query);
-  if (dex !== null) return allSpecies().filter((species) => species.dex === dex);
-  const matches = byName(query, false);
-  return matches.length > 0 ? matches : findSpecies(text);
+  if (query.joined === '') return [...allSpecies()];
+  return (
+    byNumber(query, false) ??
+    orNull(byName(query, false)) ??
+    orNull(byName(query, true)) ??
+    rankSpecies((named) => typosFor(query, named), 0)
+  );
 }
 
 /** Every move that the text may mean, best first. No text gives them all, by name. */
@@ -85,8 +96,8 @@ export function findMoves(text: string): Move[] {
     .map((move) => ({ move, name: phraseOf(move.name) }))
     .sort((one, other) => Number(one.move.name > other.move.name) - Number(one.move.name < other.move.name));
   const query = phraseOf(text);
-  const matches = ranked(namedMoves, ({ name }) => fitOf(query, name));
-  return (matches.length > 0 ? matches : ranked(namedMoves, ({ name }) => typosOf(query, name))).map(
-    ({ move }) => move,
-  );
+  const matches =
+    orNull(ranked(namedMoves, ({ name }) => fitOf(query, name))) ??
+    ranked(namedMoves, ({ name }) => typosOf(query, name));
+  return matches.map(({ move }) => move);
 }

@@ -37,11 +37,13 @@ function withinCpRange(species: Species, level: number, cp: number): boolean {
 function waysToReach(species: Species, level: number, cp: number): number {
   if (!withinCpRange(species, level, cp)) return 0;
   let ways = 0;
-  for (let attack = 0; attack <= MAX_HIDDEN; attack++) {
-    for (let defense = 0; defense <= MAX_HIDDEN; defense++) {
-      for (let stamina = 0; stamina <= MAX_HIDDEN; stamina++) {
-        if (combatPower(species, level, [attack, defense, stamina]) === cp) ways++;
-      }
+  for (let defense = 0; defense <= MAX_HIDDEN; defense++) {
+    // CP rises with each value, so the highest attack that does not overshoot only falls as stamina grows.
+    let highest = MAX_HIDDEN;
+    for (let stamina = 0; stamina <= MAX_HIDDEN; stamina++) {
+      const cpWith = (attack: number): number => combatPower(species, level, [attack, defense, stamina]);
+      while (highest >= 0 && cpWith(highest) > cp) highest--;
+      for (let attack = highest; attack >= 0 && cpWith(attack) === cp; attack--) ways++;
     }
   }
   return ways;

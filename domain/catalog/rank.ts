@@ -78,11 +78,16 @@ export function lowest<Item>(items: readonly Item[], score: (item: Item) => numb
   return items.reduce<number>((best, item) => Math.min(best, score(item)), FIT.none);
 }
 
-/** The items that score at all, lowest first, ties in their given order. */
-export function ranked<Item>(items: readonly Item[], score: (item: Item) => number): Item[] {
-  return items
-    .map((item, position) => ({ item, position, score: score(item) }))
-    .filter((scored) => scored.score < FIT.none)
-    .sort((one, other) => one.score - other.score || one.position - other.position)
-    .map(({ item }) => item);
+/** The items that score within `spread` of the best, lowest first, ties in their given order. */
+export function ranked<Item>(
+  items: readonly Item[],
+  scoreOf: (item: Item) => number,
+  spread: number = Infinity,
+): Item[] {
+  const scored = items
+    .map((item, position) => ({ item, position, score: scoreOf(item) }))
+    .filter(({ score }) => score < FIT.none)
+    .sort((one, other) => one.score - other.score || one.position - other.position);
+  const limit = (scored[0]?.score ?? 0) + spread;
+  return scored.filter(({ score }) => score <= limit).map(({ item }) => item);
 }

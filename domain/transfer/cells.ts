@@ -1,5 +1,4 @@
 import type { Gender } from '../creatures/types';
-import { CATCH_YEAR } from '../limits';
 
 const YES = /^(y|yes|t|true|1([.,]0+)?|x|oui|vrai|ja|wahr|s[ií]|sim|verdadero|[✓✔☑✅★⭐✨*]\ufe0f?)$/i;
 const NO = /^(n|no|f|false|0([.,]0+)?|non|faux|nein|falsch|não|falso|normal|regular|[☐✗❌])?$/i;
@@ -40,32 +39,10 @@ export function numberIn(cell: string): number {
     .replace(/^(['#+]|(cp|level|lvl?|l)[.:]?)\s*|\s*cp$/gi, '')
     .replace(/(\d)[.,'’ ](?=\d{3}(\D|$))/g, '$1')
     .replace(',', '.');
-  return /^-?\d+(\.\d+)?$/.test(plain) ? Number(plain) : NaN;
+  return /^-?\d+(\.\d+)?(e\+\d+)?$/i.test(plain) ? Number(plain) : NaN;
 }
 
 export function genderIn(cell: string): Gender | null {
   if (/^(♀\ufe0f?|f|female)$/i.test(cell)) return 'female';
   return /^(♂\ufe0f?|m|male)$/i.test(cell) ? 'male' : null;
-}
-
-export interface CatchDate {
-  year: number;
-  /** Ascending, because files do not say which is which. */
-  dayAndMonth: number[];
-}
-
-/** Null unless the cell holds a year in which the game could be played. */
-export function catchDateIn(cell: string, thisYear: number): CatchDate | null {
-  const date = cell
-    .replace(/[\sT,]+\d{1,2}:\d\d.*/i, '')
-    .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')
-    .replace(
-      /^(\d{1,2}[/.]\d{1,2}[/.]|\d{1,2}[- ][a-z]+[- ])(\d\d)$/i,
-      (_, start, year) => `${start}20${year}`,
-    );
-  const numbers = (date.match(/\d+/g) ?? []).map(Number).sort((one, other) => one - other);
-  const year = numbers.pop() ?? 0;
-  return year >= CATCH_YEAR.min && year <= Math.min(thisYear, CATCH_YEAR.max)
-    ? { year, dayAndMonth: numbers }
-    : null;
 }

@@ -85,11 +85,8 @@ const GENIE_POSITIONS = {
   chargedMove2: 15,
 } satisfies Positions;
 
-/** Longer than any header, so that a file of one enormous line is not folded whole. */
-const MAX_HEADER_LENGTH = 60;
-
 function headerKey(header: string): string {
-  return fold(header.trim().slice(0, MAX_HEADER_LENGTH)).replace(/ /g, '');
+  return fold(header).replace(/ /g, '');
 }
 
 const HEADER_KEYS = [
@@ -110,9 +107,7 @@ function positionsByName(header: string[]): Positions {
 function isGenieRow(cells: string[]): boolean {
   return (
     cells.length > GENIE_POSITIONS.chargedMove2 &&
-    splitName(cells[GENIE_POSITIONS.name] ?? '').dexes.includes(
-      numberIn(cells[GENIE_POSITIONS.dex]?.trim() ?? ''),
-    )
+    splitName(cells[GENIE_POSITIONS.name] ?? '').dexes.includes(numberIn(cells[GENIE_POSITIONS.dex] ?? ''))
   );
 }
 
@@ -136,7 +131,7 @@ export function layoutOf(header: string[], below: string[][]): Layout {
   }
   if (has('levelMax') && has('cp')) return { source: 'genie', positions };
 
-  const titled = Object.values(GENIE_POSITIONS).every((at) => /^\D/.test(header[at]?.trim() ?? ''));
+  const titled = Object.values(GENIE_POSITIONS).every((at) => /^\D/.test(header[at] ?? ''));
   if (!(has('level') && has('cp')) && titled && below.some(isGenieRow)) {
     return {
       source: 'genie',

@@ -34,7 +34,9 @@ function formsNamedBy(dex: number, words: string[], gender: Gender | null): Spec
     const own = wordsOfForm(species);
     // Scanners call a female Frillish "Normal" too, so gender outweighs that word.
     const byGender = gender && own.includes(gender) ? 2 : 0;
-    return { species, score: own.filter((word) => words.includes(word)).length + byGender };
+    const named = own.filter((word) => words.includes(word)).length;
+    // "Galarian" names all of one Darmanitan, and only half of the Galarian Zen one.
+    return { species, score: named + byGender + (named === own.length ? 0.5 : 0) };
   });
   const best = Math.max(...scored.map(({ score }) => score));
   return scored.filter(({ score }) => score === best).map(({ species }) => species);

@@ -2,7 +2,8 @@ import { formsOf } from '../catalog';
 import type { Species } from '../catalog/types';
 import { movesFitting, toMoveset } from '../creatures/moves';
 import { tradeBan } from '../creatures/trading';
-import { catchDateIn, genderIn, numberIn, quote } from './cells';
+import { catchDateIn } from './catchDate';
+import { genderIn, numberIn, quote } from './cells';
 import { readMark, readNote, readTraits } from './details';
 import { createFingerprinter, keyIn } from './fingerprint';
 import { identify, type Identity } from './identity';
@@ -40,10 +41,9 @@ function speciesAdjustments(
 /** Gives the reader for one file's rows, to be called in their order. */
 export function createRowReader(source: FileSource): (row: TableRow) => ImportRow | Unreadable {
   const ours = source === 'sparedex';
-  const thisYear = new Date().getFullYear();
   const identityOf = remembering(identify);
   const movesIn = remembering(movesNamedIn);
-  const dateIn = remembering((cell: string) => catchDateIn(cell, thisYear));
+  const dateIn = remembering(catchDateIn);
   const fingerprint = createFingerprinter();
 
   return ({ row, cell, overflows }) => {

@@ -8,6 +8,9 @@ import { ImportRefusal } from './refusal';
 const DELIMITERS = [',', ';', '\t', '|'];
 /** How far down a title and blank rows may push the header. */
 const HEADER_SEARCH_ROWS = 50;
+/** Far beyond any real file. They keep one enormous line as quick to refuse as any other. */
+const MAX_COLUMNS = 200;
+const MAX_CELL_LENGTH = 300;
 
 export interface Table extends Layout {
   text: string;
@@ -24,6 +27,10 @@ export interface TableRow {
   cell: CellReader;
   /** It has more cells than the header, so its values may stand under the wrong headers. */
   overflows: boolean;
+}
+
+function tidy(cell: string): string {
+  return cell.trim().slice(0, MAX_CELL_LENGTH);
 }
 
 function decode(bytes: Uint8Array): string {
@@ -48,7 +55,7 @@ export function openTable(bytes: Uint8Array): Table {
       newline: '\n',
       preview: HEADER_SEARCH_ROWS,
       fastMode: false,
-    }).data;
+    }).data.map((cells) => cells.slice(0, MAX_COLUMNS).map(tidy));
     for (const [index, header] of rows.entries()) {
       const layout = layoutOf(header, rows.slice(index + 1));
       const missing = missingColumns(layout);
@@ -90,7 +97,7 @@ export function forEachRow(table: Table, visit: (row: TableRow) => void): void {
         overflows: cells.slice(header.length).some(hasText),
         cell(column) {
           const position = positions[column];
-          const cell = position === undefined ? '' : (cells[position]?.trim() ?? '');
+          const cell = position === undefined ? '' : tidy(cells[position] ?? '');
           return cell === '' || column === 'note' || column === 'form' ? cell : withoutPlaceholder(cell);
         },
       });

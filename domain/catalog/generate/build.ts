@@ -21,8 +21,13 @@ const RARITIES: Record<string, Species['rarity']> = {
 };
 /** It copies its moves from other creatures, so the game lists none. */
 const SMEARGLE = 235;
-/** Second animations of Wrap, Scald, Hydro Pump and Water Gun, which no creature knows. */
-const UNUSED_MOVE = /_BLASTOISE$|^WRAP_/;
+/** Second animations and battle effects, which no creature knows as a move. */
+const UNUSED_MOVE = /_BLASTOISE$|^WRAP_|^GULP_MISSILE_/;
+/** Moves that come only with the catch, and are in none of the game's lists. */
+const UNLISTED_MOVES: Record<string, MoveReference[]> = {
+  DIALGA_ORIGIN: ['ROAR_OF_TIME'],
+  PALKIA_ORIGIN: ['SPACIAL_REND'],
+};
 /** A default form's id is its dex number; each further form adds this. */
 export const FORM_ID_STEP = 10_000;
 
@@ -75,6 +80,7 @@ export function buildCatalog(game: GameData): CatalogFiles {
       const all = moveIds([
         ...[form.template, ...form.looks].flatMap(everyMove),
         ...movesGainedByChange(form, templates),
+        ...(UNLISTED_MOVES[form.template.form ?? ''] ?? []),
       ]);
       return [
         dex + position * FORM_ID_STEP,

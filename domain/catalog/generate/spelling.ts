@@ -50,7 +50,7 @@ function titleCase(key: string): string {
 export function moveName(key: string): string {
   const bare = key
     .replace(/_FAST$/, '')
-    .replace(/^(WEATHER_BALL|TECHNO_BLAST|AURA_WHEEL|GULP_MISSILE)_.+/, '$1')
+    .replace(/^(WEATHER_BALL|TECHNO_BLAST|AURA_WHEEL)_.+/, '$1')
     .replace(/_PLUS/g, '+');
   return MOVE_NAMES[bare] ?? titleCase(bare);
 }
