@@ -1,28 +1,18 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { fold } from '../../text';
-import { LINE, pack, type CityTable, type NameShelves } from '../format';
-import { countryName, countryWords, regionOf, regionWords } from './areas';
-import { readPlaces } from './places';
+import { allCities } from '../list';
+import { KNOWN_LIMITS } from './boundaries';
+import { chooseCities } from './choices';
+import { readPlaces } from './sources';
+import { toCityTable, toNameShelves } from './tables';
 
-const places = readPlaces()
-  .filter((place) => place.population >= 5000 && !/^PPL(X|A5|H|Q|W|CH)$/.test(place.featureCode))
-  .sort((one, other) => other.population - one.population);
-const table: CityTable = { countries: {}, areas: [], cities: [] };
-const shelves: NameShelves = {};
-const areas = new Map<string, number>();
-places.forEach((place, position) => {
-  table.countries[place.countryCode] ??= pack(
-    countryName(place.countryCode),
-    countryWords(place.countryCode),
-  );
-  const area = pack(place.countryCode, regionOf(place), regionWords(regionOf(place), place));
-  if (!areas.has(area)) areas.set(area, table.areas.push(area) - 1);
-  table.cities.push(pack(place.id, place.name, areas.get(area) ?? 0));
-  const name = fold(place.name);
-  const line = pack(name, position, Math.round(10 * Math.log10(place.population)));
-  shelves[name.charAt(0)] = (shelves[name.charAt(0)] ?? LINE) + line + LINE;
-});
-writeFileSync(path.join(__dirname, '../data/cities.json'), JSON.stringify(table));
-writeFileSync(path.join(__dirname, '../data/names.json'), JSON.stringify(shelves));
+function write(file: string, data: object): void {
+  writeFileSync(path.join(__dirname, '../data', file), `${JSON.stringify(data, null, 1)}\n`);
+}
+
+const published = allCities();
+const choices = chooseCities(readPlaces(), published, KNOWN_LIMITS);
+write('cities.json', toCityTable(choices));
+write('names.json', toNameShelves(choices));
+console.log(`${choices.length} cities, ${choices.length - published.length} of them new.`);
