@@ -1,6 +1,6 @@
 import { allMoves, allSpecies } from '.';
 import { CREATURE_NAMES } from './names';
-import { FIT, fitOf, lowest, phraseOf, ranked, typosOf, type Phrase } from './rank';
+import { FIT, fitOf, lowest, phraseOf, phraseOfWords, ranked, typosOf, type Phrase } from './rank';
 import type { Move, Species } from './types';
 
 interface NamedSpecies {
@@ -21,8 +21,8 @@ function nameEverySpecies(): NamedSpecies[] {
     const form = shown.words.filter((word) => !creature.words.includes(word));
     if (form.length === 0) return { species, english: [creature], translated: translations };
 
-    function withForm({ words, joined }: Phrase): Phrase {
-      return { words: [...words, ...form], joined: joined + form.join('') };
+    function withForm({ words }: Phrase): Phrase {
+      return phraseOfWords([...words, ...form]);
     }
     return {
       species,

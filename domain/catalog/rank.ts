@@ -6,6 +6,8 @@ export interface Phrase {
   words: string[];
   /** The words run together, so that "hooh" finds Ho-Oh and "mew two" finds Mewtwo. */
   joined: string;
+  /** A bit for each letter in it, which rules out most names before any text is compared. */
+  letters: number;
 }
 
 /** How well a query fits a name, best first. */
@@ -14,9 +16,25 @@ export const FIT = { exact: 0, start: 1, wordStarts: 2, inside: 3, none: Infinit
 const MIN_LETTERS_FOR_A_TYPO = 4;
 const MIN_LETTERS_FOR_TWO_TYPOS = 7;
 
+export function phraseOfWords(words: string[]): Phrase {
+  const joined = words.join('');
+  let letters = 0;
+  for (let at = 0; at < joined.length; at++) letters |= 1 << (joined.charCodeAt(at) % 32);
+  return { words, joined, letters };
+}
+
 export function phraseOf(text: string): Phrase {
-  const words = foldName(text).split(' ');
-  return { words, joined: words.join('') };
+  return phraseOfWords(foldName(text).split(' '));
+}
+
+function lacksMoreLettersThan(allowed: number, query: Phrase, name: Phrase): boolean {
+  let lacking = query.letters & ~name.letters;
+  for (let cleared = 0; cleared < allowed; cleared++) lacking &= lacking - 1;
+  return lacking !== 0;
+}
+
+function typosAllowedIn(typed: string): number {
+  return Number(typed.length >= MIN_LETTERS_FOR_A_TYPO) + Number(typed.length >= MIN_LETTERS_FOR_TWO_TYPOS);
 }
 
 /** Whether each word of the query has a word of the name to itself. Long words choose first. */
@@ -32,6 +50,7 @@ function pairsUp(query: Phrase, name: Phrase, fits: (typed: string, word: string
 }
 
 export function fitOf(query: Phrase, name: Phrase): number {
+  if (query.letters & ~name.letters) return FIT.none;
   const position = name.joined.indexOf(query.joined);
   if (position === 0) return name.joined === query.joined ? FIT.exact : FIT.start;
   if (name.words.length > 1 && pairsUp(query, name, (typed, word) => word.startsWith(typed)))
@@ -55,8 +74,8 @@ function editsBetween(typed: string, word: string): number {
 /** A word that is still being typed counts half a typo more than a whole one. */
 function typosIn(typed: string, word: string): number {
   if (word.startsWith(typed)) return 0;
-  const allowed = typed.length >= MIN_LETTERS_FOR_TWO_TYPOS ? 2 : 1;
-  if (typed.length < MIN_LETTERS_FOR_A_TYPO || typed.length - word.length > allowed) return FIT.none;
+  const allowed = typosAllowedIn(typed);
+  if (allowed === 0 || typed.length - word.length > allowed) return FIT.none;
   const inWhole = word.length - typed.length > allowed ? FIT.none : editsBetween(typed, word);
   if (inWhole <= allowed) return inWhole;
   return editsBetween(typed, word.slice(0, typed.length)) === 1 ||
@@ -67,6 +86,7 @@ function typosIn(typed: string, word: string): number {
 
 /** How many typos the query would hold if it meant this name. */
 export function typosOf(query: Phrase, name: Phrase): number {
+  if (lacksMoreLettersThan(typosAllowedIn(query.joined), query, name)) return FIT.none;
   const asOneWord = typosIn(query.joined, name.joined);
   if (name.words.length === 1 || query.words.length > name.words.length) return asOneWord;
   let wordByWord = 0;
@@ -75,7 +95,7 @@ export function typosOf(query: Phrase, name: Phrase): number {
 }
 
 export function lowest<Item>(items: readonly Item[], score: (item: Item) => number): number {
-  return items.reduce<number>((best, item) => Math.min(best, score(item)), FIT.none);
+  return Math.min(...items.map(score));
 }
 
 /** The items that score within `spread` of the best, lowest first, ties in their given order. */

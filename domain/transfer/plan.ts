@@ -48,12 +48,16 @@ export function planImport({ source, rows, leftOut }: CollectionFile, storage: r
 export interface ImportChoices {
   markShiny: boolean;
   listAll: boolean;
+  /** Rows that the player listed or unlisted one by one. */
+  listedByRow: Readonly<Record<number, boolean>>;
 }
 
-export function withChoices(fields: EntryFields, { markShiny, listAll }: ImportChoices): EntryFields {
-  return {
-    ...fields,
-    shiny: fields.shiny || markShiny,
-    tradeable: fields.tradeable || (listAll && !tradeBan(fields)),
-  };
+export const NO_CHOICES: ImportChoices = { markShiny: false, listAll: false, listedByRow: {} };
+
+export function withChoices(
+  { row, fields }: ImportRow,
+  { markShiny, listAll, listedByRow }: ImportChoices,
+): EntryFields {
+  const listed = listedByRow[row] ?? (fields.tradeable || listAll);
+  return { ...fields, shiny: fields.shiny || markShiny, tradeable: listed && !tradeBan(fields) };
 }

@@ -1,6 +1,5 @@
 /** A file that the trainer chose. Its size is known before it is read. */
 export interface ChosenFile {
-  name: string;
   size: number;
   read(): Promise<Uint8Array>;
 }

@@ -9,7 +9,7 @@ export async function chooseFile(): Promise<ChosenFile | null> {
   const [asset] = (await getDocumentAsync()).assets ?? [];
   if (!asset) return null;
   const file = new File(asset.uri);
-  return { name: asset.name, size: file.size, read: () => file.bytes() };
+  return { size: file.size, read: () => file.bytes() };
 }
 
 /** Opens the share sheet. */

@@ -5,7 +5,7 @@ import type { ChosenFile, FileToShare } from './fileTypes';
 export async function chooseFile(): Promise<ChosenFile | null> {
   const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
   if (!file) return null;
-  return { name: file.name, size: file.size, read: async () => new Uint8Array(await file.arrayBuffer()) };
+  return { size: file.size, read: async () => new Uint8Array(await file.arrayBuffer()) };
 }
 
 /** Downloads the file, since most desktop browsers have no share sheet. */

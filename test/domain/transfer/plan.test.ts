@@ -1,5 +1,5 @@
 import type { Entry } from '@sparedex/domain/creatures/types';
-import { planImport, withChoices } from '@sparedex/domain/transfer/plan';
+import { NO_CHOICES, planImport, withChoices } from '@sparedex/domain/transfer/plan';
 
 import { csvOf, GENIE_HEADER, type Cells } from '../../support/collectionFiles';
 import { fieldsIn, read, stored } from './reading';
@@ -78,12 +78,14 @@ test('an import may fill storage, and is refused if it would pass 15,000', () =>
   );
 });
 
-test('listing all skips what the game will not trade', () => {
-  const fields = fieldsIn(
+test.each([
+  ['nothing', {}, [false, false, false, false]],
+  ['all that the game will trade', { listAll: true }, [true, true, false, false]],
+  ['all but one', { listAll: true, listedByRow: { 2: false } }, [false, true, false, false]],
+  ['single rows', { listedByRow: { 2: true, 4: true } }, [true, false, false, false]],
+])('the player may list %s', (_, choices, listed) => {
+  const { rows } = read(
     'Name,CP,Level\nMachop,600,20\nPurified Machop,600,20\nShadow Machop,600,20\nMew,600,20',
   );
-  const chosen = fields.map((each) => withChoices(each, { markShiny: true, listAll: true }));
-  expect(chosen.map(({ tradeable }) => tradeable)).toEqual([true, true, false, false]);
-  expect(chosen.every(({ shiny }) => shiny)).toBe(true);
-  expect(fields.map((each) => withChoices(each, { markShiny: false, listAll: false }))).toEqual(fields);
+  expect(rows.map((row) => withChoices(row, { ...NO_CHOICES, ...choices }).tradeable)).toEqual(listed);
 });
