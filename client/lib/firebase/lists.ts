@@ -5,7 +5,9 @@ import { changesQuery } from '@sparedex/domain/queries/sync';
 import { WORDING } from '@sparedex/domain/wording';
 import { millisecondsInDay } from 'date-fns/constants';
 import {
+  disableNetwork,
   doc,
+  enableNetwork,
   getDocFromServer,
   serverTimestamp,
   setDoc,
@@ -18,7 +20,7 @@ import {
   type QueryDocumentSnapshot,
 } from 'firebase/firestore';
 
-import { ServiceError } from '@/lib/serviceError';
+import { isRefusal, ServiceError } from '@/lib/serviceError';
 import type { Cursor, ListService, Owner, RemoteList, Version, Write } from '@/lib/services/lists';
 import type { Unsubscribe } from '@/lib/services/watch';
 
@@ -35,11 +37,16 @@ export function createListService({ db }: Pick<FirebaseHandles, 'db'>): ListServ
     wishlist: remoteList(db, 'wishlist', wishFromDocument),
 
     async readClock(uid) {
-      // The SDK keeps writes that timed out. Waiting for them stops each retry from piling up another.
-      await request(() => waitForPendingWrites(db));
-      await request(() => setDoc(doc(db, paths.clock(uid)), { now: serverTimestamp() }));
-      const clock = await readDocument(db, paths.clock(uid));
-      return (clock.get('now') as Timestamp).toMillis();
+      try {
+        // The SDK keeps writes that timed out. Waiting for them stops each retry from piling up another.
+        await request(() => waitForPendingWrites(db));
+        await request(() => setDoc(doc(db, paths.clock(uid)), { now: serverTimestamp() }));
+        const clock = await readDocument(db, paths.clock(uid));
+        return (clock.get('now') as Timestamp).toMillis();
+      } catch (error) {
+        if (!isRefusal(error)) await reconnect(db);
+        throw error;
+      }
     },
 
     async readOwner(uid) {
@@ -112,6 +119,12 @@ function remoteList<Item extends { id: string }>(
         return batch.commit();
       }),
   };
+}
+
+/** Every retry starts with the clock. Left alone, the SDK would wait ten minutes on a connection that died. */
+async function reconnect(db: Firestore): Promise<void> {
+  await disableNetwork(db);
+  await enableNetwork(db);
 }
 
 function readDocument(db: Firestore, path: string): Promise<DocumentSnapshot> {
