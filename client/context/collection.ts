@@ -1,11 +1,12 @@
 import type { Entry, EntryFields, Wish, WishFields } from '@sparedex/domain/creatures/types';
+import type { ListName } from '@sparedex/domain/documents';
 import { randomUUID } from 'expo-crypto';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { isOnline, onConnectionChange } from '@/lib/connection';
 import type { AccountScope } from '@/store/accountScope';
-import { openCollection, type Collection, type SyncedList } from '@/store/collection';
+import { openCollection, type Collection, type SyncControls, type SyncedList } from '@/store/collection';
 import type { ListActions } from '@/store/collection/listEditor';
 import type { ListState } from '@/store/collection/types';
 
@@ -90,4 +91,10 @@ export function useSyncStatus(): SyncStatus {
     sending: entries.sending + wishes.sending,
     stalled: entries.stalled || wishes.stalled,
   };
+}
+
+/** All that is known of one list's syncing, and what the trainer can do about it. */
+export function useListSync(name: ListName): [ListState<Entry | Wish>, SyncControls] {
+  const { state, controls } = useCollection()[name];
+  return [useStore<SyncedList<Entry | Wish>['state']>(state), controls];
 }
