@@ -1,0 +1,5 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+import type { MadeTrainer } from './arrange';
+
+export async function seedThreads(_db: Firestore, _neighbours: MadeTrainer[]): Promise<void> {}

@@ -1,0 +1,14 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { seedCatalog } from './catalog';
+
+const [projectId] = process.argv.slice(2);
+if (!projectId) {
+  console.error('Usage: npm run seed -- PROJECT_ID');
+  process.exit(1);
+}
+
+void seedCatalog(getFirestore(initializeApp({ projectId }))).then((written) =>
+  console.log(written > 0 ? `Wrote ${written} catalog documents.` : 'The catalog is current.'),
+);
