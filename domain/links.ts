@@ -3,6 +3,8 @@
  * (`sparedex://`).
  */
 
+export const APP_LINK_BASE = 'sparedex://';
+
 function under(base: string, path: string): string {
   return base.endsWith('/') ? base + path : `${base}/${path}`;
 }
@@ -20,8 +22,8 @@ export function signInLink(base: string, parameters: Record<string, string>): st
 export type Link =
   /** The name is as it stood in the link, and need not be a possible one. */
   | { kind: 'profile'; name: string }
-  /** `profile` names the trainer whose page the visitor came from. */
-  | { kind: 'signIn'; url: string; profile: string | null };
+  /** `profile` names the trainer whose page the visitor came from; `confirm=deletion` leads to Delete account. */
+  | { kind: 'signIn'; url: string; profile: string | null; confirmsDeletion: boolean };
 
 /** Reads a link or a path under any base, whatever its letter case, trailing slash or tracking parameters. */
 export function parseLink(url: string): Link | null {
@@ -31,7 +33,12 @@ export function parseLink(url: string): Link | null {
 
   const parameters = new URLSearchParams(query);
   if (last?.toLowerCase() === 'sign-in' && parameters.has('oobCode')) {
-    return { kind: 'signIn', url, profile: parameters.get('profile') };
+    return {
+      kind: 'signIn',
+      url,
+      profile: parameters.get('profile'),
+      confirmsDeletion: parameters.get('confirm') === 'deletion',
+    };
   }
   return null;
 }

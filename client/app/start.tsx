@@ -1,10 +1,41 @@
 import './global.css';
 
 import { registerRootComponent } from 'expo';
-import { Text } from 'react-native';
+import * as SplashScreen from 'expo-splash-screen';
 
+import { Screen } from '@/components/ui/Screen';
+import { EmptyState } from '@/components/ui/States';
+import { AppContext, createApp } from '@/context/app';
+import { watchConnection } from '@/lib/connection';
 import type { Services } from '@/lib/services';
 
-export function startApp(_services: Services): void {
-  registerRootComponent(() => <Text className="text-brand">Sparedex</Text>);
+import { Root } from './Root';
+import { SessionGate } from './SessionGate';
+
+/** Runs the app on the services that an entry point has built. */
+export function startApp(services: Services): void {
+  void SplashScreen.preventAutoHideAsync();
+  watchConnection();
+  const app = createApp(services);
+  registerRootComponent(() => (
+    <AppContext value={app}>
+      <SessionGate />
+    </AppContext>
+  ));
+}
+
+/** Tells whoever made this build which settings it lacks. */
+export function reportMissingSettings(names: string[]): void {
+  registerRootComponent(() => (
+    <Root>
+      <Screen>
+        <EmptyState
+          icon="cog-off-outline"
+          tone="error"
+          title="This build lacks settings"
+          message={names.join('\n')}
+        />
+      </Screen>
+    </Root>
+  ));
 }

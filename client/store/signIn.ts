@@ -1,3 +1,4 @@
+import type { Link } from '@sparedex/domain/links';
 import { object, string } from 'yup';
 import { createStore, type StoreApi } from 'zustand';
 
@@ -5,28 +6,33 @@ import type { Services } from '@/lib/services';
 
 import { createSavedStore, type SavedStore } from './savedStore';
 
-export interface SignInStores {
+interface Requested {
   /** The address this device last asked a link for. A link never carries it. */
-  requested: SavedStore<{ email: string | null }>;
-  pending: StoreApi<{
-    /** An emailed link that was opened and not yet used. */
-    link: string | null;
-    /** The trainer whose profile the visitor was reading. */
-    profile: string | null;
-  }>;
+  email: string | null;
+}
+
+interface Pending {
+  /** An emailed link that was opened and has not done its job yet. */
+  link: Extract<Link, { kind: 'signIn' }> | null;
+  /** Whether a visitor is signing in with that link. */
+  inUse: boolean;
+  /** The trainer whose profile to show after signing in. */
+  profile: string | null;
+}
+
+export interface SignInStores {
+  requested: SavedStore<Requested>;
+  pending: StoreApi<Pending>;
 }
 
 export function createSignInStores({ storage }: Services): SignInStores {
   return {
-    requested: createSavedStore<{ email: string | null }>(storage, {
+    requested: createSavedStore<Requested>(storage, {
       name: 'signIn',
       version: 1,
       schema: object({ email: string().nullable().defined() }),
       initial: { email: null },
     }),
-    pending: createStore<{ link: string | null; profile: string | null }>(() => ({
-      link: null,
-      profile: null,
-    })),
+    pending: createStore<Pending>(() => ({ link: null, inUse: false, profile: null })),
   };
 }

@@ -1,6 +1,11 @@
 import { initializeApp } from 'firebase/app';
 import { initializeAuth, type Auth } from 'firebase/auth';
-import { getFirestore, type Firestore } from 'firebase/firestore';
+import {
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+  type Firestore,
+} from 'firebase/firestore';
 import { getFunctions, type Functions } from 'firebase/functions';
 
 import type { Settings } from '@/lib/settings';
@@ -17,7 +22,10 @@ export function openFirebase({ apiKey, authDomain, projectId, appId }: Settings)
   const app = initializeApp({ apiKey, authDomain, projectId, appId });
   return {
     auth: initializeAuth(app, { persistence: sessionPersistence }),
-    db: getFirestore(app),
+    // The app keeps its own copy of the lists, so the SDK need not hold them in memory too.
+    db: initializeFirestore(app, {
+      localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
+    }),
     functions: getFunctions(app),
   };
 }

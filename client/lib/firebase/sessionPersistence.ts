@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-// eslint-disable-next-line import/named -- only the SDK's React Native build has it
 import { getReactNativePersistence, type Persistence, type ReactNativeAsyncStorage } from 'firebase/auth';
 
 declare module 'firebase/auth' {

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { TabScreen } from '@/components/ui/TabScreen';
+
+export function MessagesScreen(): ReactNode {
+  return <TabScreen title="Messages">{null}</TabScreen>;
+}

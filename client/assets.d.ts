@@ -1,0 +1,6 @@
+declare module '*.css';
+
+declare module '*.png' {
+  const source: import('react-native').ImageSourcePropType;
+  export default source;
+}

@@ -1,0 +1,3 @@
+export function useTurnCount(): number {
+  return 0;
+}

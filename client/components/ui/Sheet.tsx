@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BottomCoverContext } from './clearance';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { ToastHost } from './toast';
+
+interface Props {
+  visible: boolean;
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /** Called on iOS once the sheet has gone. */
+  onDismiss?: () => void;
+  /** Fills most of the screen and leaves scrolling and gutters to its children, as a `List` needs. */
+  tall?: boolean;
+  /** Stays in view below the content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The way to show more. It rises with the keyboard, and the back button closes it. */
+export function Sheet({
+  visible,
+  title,
+  subtitle,
+  onClose,
+  onDismiss,
+  tall,
+  footer,
+  children,
+}: Props): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
+  const reducedMotion = useReducedMotion();
+  return (
+    <Modal
+      visible={visible}
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={reducedMotion ? 'none' : 'fade'}
+      onRequestClose={onClose}
+      onDismiss={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/70">
+        <View
+          className="flex-1 justify-end px-2"
+          style={{ paddingTop: top + 24, paddingBottom: Math.max(bottom, 10) }}
+        >
+          <View
+            onAccessibilityEscape={onClose}
+            className={`z-10 w-full max-w-page shrink self-center overflow-hidden rounded-3xl border border-edge bg-page ${tall ? 'h-[720px]' : ''}`}
+          >
+            <View className="flex-row items-center gap-2 p-4 pb-3">
+              <View className="flex-1">
+                <Text variant="figure" role="heading" aria-level={2} maxFontSizeMultiplier={1.4}>
+                  {title}
+                </Text>
+                {subtitle ? (
+                  <Text variant="caption" maxFontSizeMultiplier={1.4}>
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </View>
+              <IconButton icon="close" label="Close" onPress={onClose} />
+            </View>
+            {tall ? (
+              <BottomCoverContext value={0}>
+                <View className="flex-1">{children}</View>
+              </BottomCoverContext>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={{ gap: 12, paddingHorizontal: 16, paddingBottom: 16 }}
+              >
+                {children}
+              </ScrollView>
+            )}
+            {footer && <View className="gap-2 border-t border-raised px-4 py-3">{footer}</View>}
+          </View>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
+        </View>
+      </KeyboardAvoidingView>
+      {visible && <ToastHost />}
+    </Modal>
+  );
+}
