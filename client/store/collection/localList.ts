@@ -57,6 +57,12 @@ export class LocalList<Item extends ListItem> {
     this.publish();
   }
 
+  /** What is still unsaved is on the server, and is read from there at the next start. */
+  close(): void {
+    clearTimeout(this.publishTimer);
+    clearTimeout(this.saveTimer);
+  }
+
   /** Forgets a stall, and tries again whatever the store failed to do. */
   async retry(): Promise<void> {
     this.setStalled(false);

@@ -45,6 +45,7 @@ export class SyncLoop<Item extends ListItem> {
       stopWatching();
       clearTimeout(this.retryTimer);
       this.feed.close();
+      this.list.close();
     });
     this.wake();
   }
