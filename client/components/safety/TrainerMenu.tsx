@@ -1,0 +1,30 @@
+import { useState, type ReactNode } from 'react';
+
+import type { MenuItem } from '@/components/ui/MenuRow';
+import { MenuSheet } from '@/components/ui/MenuSheet';
+import { showError } from '@/components/ui/toast';
+
+import { useHasBlocked, useSetBlocked, type NamedTrainer } from './blocks';
+import { BlockSheet } from './BlockSheet';
+import { ReportSheet } from './ReportSheet';
+
+/** Block, Unblock and Report, for a signed-in trainer who is looking at another. */
+export function TrainerMenu(trainer: NamedTrainer): ReactNode {
+  const [asking, setAsking] = useState<'block' | 'report' | null>(null);
+  const blocked = useHasBlocked(trainer.trainerId);
+  const setBlocked = useSetBlocked(trainer);
+  const close = (): void => setAsking(null);
+  const items: MenuItem[] = [
+    blocked
+      ? { icon: 'account-check-outline', label: 'Unblock', onPress: () => setBlocked(false).catch(showError) }
+      : { icon: 'account-cancel-outline', label: 'Block', danger: true, onPress: () => setAsking('block') },
+    { icon: 'flag-outline', label: 'Report', danger: true, onPress: () => setAsking('report') },
+  ];
+  return (
+    <>
+      <MenuSheet label="Block or report" items={items} />
+      {asking === 'block' && <BlockSheet {...trainer} onClose={close} />}
+      <ReportSheet key={trainer.trainerId} {...trainer} visible={asking === 'report'} onClose={close} />
+    </>
+  );
+}
