@@ -1,1 +1,14 @@
-export {};
+import { paths } from '@sparedex/domain/documents';
+import { getFirestore } from 'firebase-admin/firestore';
+import { onDocumentUpdated } from 'firebase-functions/firestore';
+
+import { relistTrainer } from './relist';
+
+export const relistOnProfileChange = onDocumentUpdated(
+  { document: paths.profile('{uid}'), retry: true, timeoutSeconds: 540 },
+  async ({ data }) => {
+    if (data && ['cityId', 'isPublic'].some((field) => data.before.get(field) !== data.after.get(field))) {
+      await relistTrainer(getFirestore(), data.after.id);
+    }
+  },
+);
