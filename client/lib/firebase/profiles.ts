@@ -7,11 +7,10 @@ import {
   doc,
   getDocFromServer,
   onSnapshot,
+  runTransaction,
   serverTimestamp,
-  updateDoc,
-  writeBatch,
   type DocumentData,
-  type WriteBatch,
+  type Transaction,
 } from 'firebase/firestore';
 
 import { isRefusal, ServiceError } from '@/lib/serviceError';
@@ -26,17 +25,18 @@ function toProfile(data: DocumentData): Profile {
 }
 
 /** A hidden trainer's name cannot be looked up, so a refused claim is the only sign that it is taken. */
-async function commitClaim(batch: WriteBatch): Promise<void> {
-  try {
-    await request(() => batch.commit());
-  } catch (error) {
-    throw isRefusal(error)
-      ? new ServiceError('refused', 'That name is taken. Try another.', { cause: error })
-      : error;
-  }
+function explainClaim(error: unknown): never {
+  throw isRefusal(error)
+    ? new ServiceError('refused', 'That name is taken. Try another.', { cause: error })
+    : error;
 }
 
 export function createProfileService({ db }: FirebaseHandles): ProfileService {
+  /** The SDK would queue a plain write, and could make a profile public long after saying that it failed. */
+  function writeNow(write: (transaction: Transaction) => Promise<void>): Promise<void> {
+    return request(() => runTransaction(db, write, { maxAttempts: 1 }));
+  }
+
   async function readIfAllowed(path: string): Promise<DocumentData | undefined> {
     try {
       return (await request(() => getDocFromServer(doc(db, path)))).data();
@@ -78,27 +78,28 @@ export function createProfileService({ db }: FirebaseHandles): ProfileService {
       ),
 
     create: (uid, { trainerName, city: { id: cityId }, trainerLevel, isPublic }) =>
-      commitClaim(
-        writeBatch(db)
-          .set(doc(db, paths.profile(uid)), {
-            trainerName,
-            cityId,
-            trainerLevel,
-            isPublic,
-            formerNames: [],
-            createdAt: serverTimestamp(),
-          })
-          .set(doc(db, paths.name(trainerName)), { ownerId: uid }),
-      ),
+      writeNow(async (transaction) => {
+        const profile = { trainerName, cityId, trainerLevel, isPublic, formerNames: [] };
+        transaction.set(doc(db, paths.profile(uid)), { ...profile, createdAt: serverTimestamp() });
+        transaction.set(doc(db, paths.name(trainerName)), { ownerId: uid });
+      }).catch(explainClaim),
 
-    update: (uid, change) => request(() => updateDoc(doc(db, paths.profile(uid)), change)),
+    update: (uid, change) =>
+      writeNow(async (transaction) => {
+        transaction.update(doc(db, paths.profile(uid)), change);
+      }),
 
-    rename(trainer, trainerName, keepOldLinks) {
-      const { formerNames, claim, release } = planRename(trainer, trainerName, keepOldLinks);
-      const batch = writeBatch(db).update(doc(db, paths.profile(trainer.id)), { trainerName, formerNames });
-      if (claim) batch.set(doc(db, paths.name(trainerName)), { ownerId: trainer.id });
-      for (const name of release) batch.delete(doc(db, paths.name(name)));
-      return commitClaim(batch);
-    },
+    rename: (uid, trainerName, keepOldLinks) =>
+      writeNow(async (transaction) => {
+        const profile = await transaction.get(doc(db, paths.profile(uid)));
+        const { formerNames, claim, release } = planRename(
+          profile.data() as Profile,
+          trainerName,
+          keepOldLinks,
+        );
+        transaction.update(profile.ref, { trainerName, formerNames });
+        if (claim) transaction.set(doc(db, paths.name(trainerName)), { ownerId: uid });
+        for (const name of release) transaction.delete(doc(db, paths.name(name)));
+      }).catch(explainClaim),
   };
 }

@@ -15,5 +15,5 @@ export interface ProfileService {
   byId(uid: string): Promise<Trainer | null>;
   create(uid: string, input: ProfileInput): Promise<void>;
   update(uid: string, change: ProfileChange): Promise<void>;
-  rename(trainer: Trainer, newName: string, keepOldLinks: boolean): Promise<void>;
+  rename(uid: string, newName: string, keepOldLinks: boolean): Promise<void>;
 }
