@@ -37,6 +37,13 @@ function rankSpecies(score: (named: NamedSpecies) => number, spread?: number): S
   return ranked(namedSpecies, score, spread).map(({ species }) => species);
 }
 
+function rankMoves(score: (name: Phrase) => number): Move[] {
+  namedMoves ??= allMoves()
+    .map((move) => ({ move, name: phraseOf(move.name) }))
+    .sort((one, other) => Number(one.move.name > other.move.name) - Number(one.move.name < other.move.name));
+  return ranked(namedMoves, ({ name }) => score(name)).map(({ move }) => move);
+}
+
 /** A whole translated name ranks just below an English start, and part of one below every English match. */
 function byName(query: Phrase, partsOfTranslations: boolean): Species[] {
   return rankSpecies(({ english, translated }) => {
@@ -92,12 +99,18 @@ export function speciesMatching(text: string): Species[] {
 
 /** Every move that the text may mean, best first. No text gives them all, by name. */
 export function findMoves(text: string): Move[] {
-  namedMoves ??= allMoves()
-    .map((move) => ({ move, name: phraseOf(move.name) }))
-    .sort((one, other) => Number(one.move.name > other.move.name) - Number(one.move.name < other.move.name));
   const query = phraseOf(text);
-  const matches =
-    orNull(ranked(namedMoves, ({ name }) => fitOf(query, name))) ??
-    ranked(namedMoves, ({ name }) => typosOf(query, name));
-  return matches.map(({ move }) => move);
+  return orNull(rankMoves((name) => fitOf(query, name))) ?? rankMoves((name) => typosOf(query, name));
+}
+
+/** For a box that takes a name, a number or a move. A loose match counts only when neither kind has a proper one. */
+export function meaningsOf(text: string): { species: Species[]; moves: Move[] } {
+  const query = phraseOf(text);
+  const moves = rankMoves((name) => fitOf(query, name));
+  const species = byNumber(query, false) ?? orNull(byName(query, false));
+  if (species || moves.length > 0) return { species: species ?? [], moves };
+  const translated = orNull(byName(query, true));
+  return translated
+    ? { species: translated, moves }
+    : { species: speciesMatching(text), moves: findMoves(text) };
 }

@@ -1,5 +1,5 @@
 import { allMoves, allSpecies } from '@sparedex/domain/catalog';
-import { findMoves, findSpecies, speciesMatching } from '@sparedex/domain/catalog/find';
+import { findMoves, findSpecies, meaningsOf, speciesMatching } from '@sparedex/domain/catalog/find';
 import fc from 'fast-check';
 
 const names = (found: { name: string }[]) => found.map(({ name }) => name);
@@ -80,6 +80,19 @@ test.each([
   ['outrgae', 'Outrage'],
 ])('the move for "%s" is %s', (text, name) => {
   expect(findMoves(text)[0]?.name).toBe(name);
+});
+
+test.each([
+  ['surf', [], ['Surf']],
+  ['dragonite', ['Dragonite'], []],
+  ['149', ['Dragonite'], []],
+  ['9999', [], []],
+  ['glura', ['Charizard'], []],
+  ['charm', ['Charmander', 'Charmeleon'], ['Charm']],
+  ['outrgae', [], ['Outrage']],
+])('in a box for names and moves, "%s" means %j and %j', (text, species, moves) => {
+  const meanings = meaningsOf(text);
+  expect([names(meanings.species), names(meanings.moves)]).toEqual([species, moves]);
 });
 
 test('whatever is typed, the filter finds nothing that the picker does not', () => {
