@@ -1,1 +1,4 @@
-export {};
+import { serve } from '../shared/callable';
+import { searchPage } from './scan';
+
+export const search = serve(searchPage);
