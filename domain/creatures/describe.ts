@@ -1,5 +1,6 @@
 import { moveById, speciesById } from '../catalog';
-import type { Creature, Gender, Trait, WishFields } from './types';
+import { countOf, formatCount } from '../wording';
+import type { Creature, EntryFields, Gender, Trait, WishFields } from './types';
 
 export const TRAIT_LABELS: Record<Trait, string> = {
   shadow: 'Shadow',
@@ -46,4 +47,16 @@ export function creatureLabel({ speciesId, shiny, cp, level }: Creature): string
 export function wishMinimums({ minCp, minLevel }: WishFields): string {
   const minimums = [minCp && `CP ${minCp}+`, minLevel && `Level ${minLevel}+`].filter(Boolean);
   return minimums.join(' · ') || 'Any CP or level';
+}
+
+/** "Shiny Dragonite, CP 2500+" */
+export function wishLabel(wish: WishFields): string {
+  return `${wish.shinyRequired ? 'Shiny ' : ''}${speciesById(wish.speciesId).name}, ${wishMinimums(wish)}`;
+}
+
+/** "2,526 creatures · 128 tradeable · 41 shiny" */
+export function storageSummary(entries: readonly EntryFields[]): string {
+  const count = (flag: 'tradeable' | 'shiny'): string =>
+    `${formatCount(entries.filter((entry) => entry[flag]).length)} ${flag}`;
+  return [countOf(entries.length, 'creature'), count('tradeable'), count('shiny')].join(' · ');
 }

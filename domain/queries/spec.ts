@@ -1,4 +1,4 @@
-export type Operator = '==' | '>' | '>=' | '<' | '<=' | 'in' | 'array-contains' | 'array-contains-any';
+export type Operator = '==' | '!=' | '>' | '>=' | '<' | '<=' | 'in' | 'array-contains' | 'array-contains-any';
 export type Condition = readonly [field: string, operator: Operator, value: unknown];
 export type Ordering = readonly [field: string, direction: 'asc' | 'desc'];
 

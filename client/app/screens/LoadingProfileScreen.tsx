@@ -5,9 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { LoadingState } from '@/components/ui/States';
 import { useServices } from '@/context/app';
-import { useOnline } from '@/lib/connection';
-
-const PATIENCE_MS = 10_000;
+import { TIME_LIMIT_MS, useOnline } from '@/lib/connection';
 
 /** Shown on a device that has no copy of the profile yet. */
 export function LoadingProfileScreen(): ReactNode {
@@ -16,7 +14,7 @@ export function LoadingProfileScreen(): ReactNode {
   const [overdue, setOverdue] = useState(false);
 
   useEffect(() => {
-    const timer = setTimeout(() => setOverdue(true), PATIENCE_MS);
+    const timer = setTimeout(() => setOverdue(true), TIME_LIMIT_MS);
     return () => clearTimeout(timer);
   }, []);
 

@@ -20,14 +20,22 @@ function Mark({ icon, tone, label }: { icon: IconName; tone: Tone; label: string
   );
 }
 
+export function useIsWanted(creature: Creature): boolean {
+  return useWishes().items.some((wish) => fillsWish(creature, wish));
+}
+
+export function useCanFill(wish: WishFields): boolean {
+  return useEntries().items.some((entry) => entry.tradeable && fillsWish(entry, wish));
+}
+
 /** Marks another trainer's creature if the signed-in trainer wishes for it. */
 export function WantedMark({ creature }: { creature: Creature }): ReactNode {
-  const wanted = useWishes().items.some((wish) => fillsWish(creature, wish));
+  const wanted = useIsWanted(creature);
   return wanted && <Mark icon="heart" tone="wanted" label={WORDING.matchesWishlist} />;
 }
 
 /** Marks another trainer's wish if the signed-in trainer lists a creature that fills it. */
 export function FillableMark({ wish }: { wish: WishFields }): ReactNode {
-  const fillable = useEntries().items.some((entry) => entry.tradeable && fillsWish(entry, wish));
+  const fillable = useCanFill(wish);
   return fillable && <Mark icon="check-circle" tone="tradeable" label="you can fill this wish" />;
 }

@@ -50,7 +50,7 @@ export function Chip(props: Props): ReactNode {
       className={`max-w-full justify-center ${large ? 'grow' : 'py-1'} ${disabled ? 'opacity-40' : ''}`}
     >
       <View
-        className={`flex-row items-center justify-center gap-1 rounded-[22px] border border-edge bg-field px-3 ${large ? 'min-h-11' : 'min-h-9'}`}
+        className={`flex-row items-center justify-center gap-1 rounded-[22px] border border-edge bg-field ${large ? 'min-h-11 px-2' : 'min-h-9 px-2.5'}`}
         style={selected && tint(TONES[tone].hue)}
       >
         {icon && <Icon name={icon} size={15} color={props.iconColor ?? ink} />}
@@ -63,5 +63,5 @@ export function Chip(props: Props): ReactNode {
 }
 
 export function ChipRow({ children }: { children: ReactNode }): ReactNode {
-  return <View className="flex-row flex-wrap gap-x-2">{children}</View>;
+  return <View className="flex-row flex-wrap gap-x-1.5">{children}</View>;
 }

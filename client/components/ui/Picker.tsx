@@ -24,6 +24,8 @@ interface Props<Item> {
   selectedId?: number | null;
   onPick: (item: Item) => void;
   empty: ReactElement;
+  /** Stands in for `empty` until something is typed. */
+  prompt?: ReactElement;
   footer?: ReactNode;
 }
 
@@ -53,7 +55,17 @@ function ChoiceRow({
 
 /** The content of a tall sheet that chooses one of many. It ranks as you type, and Enter takes the first. */
 export function Picker<Item extends { id: number }>(props: Props<Item>): ReactNode {
-  const { searchLabel, placeholder, find, describe, selectedId, onPick, empty, footer } = props;
+  const {
+    searchLabel,
+    placeholder,
+    find,
+    describe,
+    selectedId,
+    onPick,
+    empty,
+    prompt = empty,
+    footer,
+  } = props;
   const [text, setText] = useState('');
   const settledText = useDeferredValue(text);
   const items = find(settledText);
@@ -82,7 +94,7 @@ export function Picker<Item extends { id: number }>(props: Props<Item>): ReactNo
           <ChoiceRow {...describe(item)} selected={item.id === selectedId} onPress={() => onPick(item)} />
         )}
         resetKey={settledText}
-        empty={empty}
+        empty={settledText.trim() === '' ? prompt : empty}
         footer={footer}
       />
     </>

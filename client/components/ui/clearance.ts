@@ -13,10 +13,14 @@ function onKeyboardChange(listener: () => void): () => void {
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
+export function useKeyboardOpen(): boolean {
+  return useSyncExternalStore(onKeyboardChange, () => Keyboard.isVisible());
+}
+
 /** The padding that keeps content clear of the tab bar or the home bar. An open keyboard hides both. */
 export function useBottomClearance(): number {
   const cover = use(BottomCoverContext);
   const { bottom } = useSafeAreaInsets();
-  const keyboardOpen = useSyncExternalStore(onKeyboardChange, () => Keyboard.isVisible());
+  const keyboardOpen = useKeyboardOpen();
   return (keyboardOpen ? 0 : (cover ?? bottom)) + 12;
 }

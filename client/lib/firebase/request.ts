@@ -1,10 +1,8 @@
 import { FirebaseError } from 'firebase/app';
 import { httpsCallable, type Functions } from 'firebase/functions';
 
-import { isOnline } from '@/lib/connection';
+import { isOnline, TIME_LIMIT_MS } from '@/lib/connection';
 import { ServiceError, unreachableError } from '@/lib/serviceError';
-
-const TIME_LIMIT_MS = 15_000;
 
 /** The codes with which our functions refuse. Their messages are written for trainers. */
 const FUNCTION_REFUSALS =
