@@ -7,19 +7,17 @@ import { numberField } from '../numberField';
 const { min, max } = TRAINER_NAME_LENGTH;
 const LENGTH = `A trainer name has ${min} to ${max} characters`;
 
-export const trainerNameSchema = string()
+const trainerNameSchema = string()
   .trim()
   .defined()
   .matches(/^[A-Za-z0-9_-]*$/, 'Use only the letters A to Z, digits, _ and -')
   .min(min, LENGTH)
   .max(max, LENGTH);
 
-export const trainerLevelSchema = numberField('Trainer level', TRAINER_LEVEL);
-
 export const profileSchema = object({
   trainerName: trainerNameSchema,
   city: mixed<City>().required('Choose your city'),
-  trainerLevel: trainerLevelSchema,
+  trainerLevel: numberField('Trainer level', TRAINER_LEVEL),
   isPublic: boolean().required(),
 });
 export type ProfileInput = InferType<typeof profileSchema>;

@@ -137,9 +137,12 @@ test('offline, each change says that it failed and keeps its input', async ({ pa
 
 test('going public, once reported as failed, does not happen later', async ({ page, consoleErrors }) => {
   consoleErrors.allow(NETWORK_ERRORS);
+  await page.clock.install();
   const { id } = await openSettings(page, { isPublic: false });
   const recover = await stallBackend(page);
   await privateSwitch(page).click();
+  await expect(privateSwitch(page)).toBeDisabled();
+  await page.clock.fastForward(15_000);
   await expect(shown(page, /Can't reach Sparedex/)).toBeVisible();
 
   await recover();

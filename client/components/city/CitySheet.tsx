@@ -88,7 +88,7 @@ export function CitySheet({
       tall
       visible={visible}
       title={title}
-      subtitle="Not listed? Pick the nearest one you play in."
+      subtitle="Not listed? Pick the nearest one."
       onClose={onClose}
     >
       <CityPicker

@@ -54,7 +54,7 @@ const FACTS: Record<string, Fact[]> = {
     [
       'cellphone',
       'A copy for offline use',
-      `Your profile, storage and wishlist, unsynced edits, draft offers, search filters and the last ${CACHED_MESSAGES_PER_THREAD} messages of each chat.`,
+      `Your profile, storage and wishlist, unsynced edits, draft offers, search filters and the last ${CACHED_MESSAGES_PER_THREAD} messages of each chat. It stays after you sign out, hidden from other accounts.`,
     ],
   ],
   'If you delete your account': [
@@ -66,7 +66,7 @@ const FACTS: Record<string, Fact[]> = {
     [
       'history',
       'What stays',
-      'Other trainers keep your messages and past trades, without your name. Reports are kept.',
+      "Other trainers keep your messages and past trades, without your name. Sparedex keeps reports, and your account's random id.",
     ],
   ],
 };

@@ -3,8 +3,9 @@ import { useState, type ReactNode } from 'react';
 
 import { CitySheet } from '@/components/city/CitySheet';
 import { MenuRow } from '@/components/ui/MenuRow';
-import { ErrorNotice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/Notice';
 import { useTrainer } from '@/context/account';
+import { explain } from '@/lib/serviceError';
 
 import { LevelSheet } from './LevelSheet';
 import { RenameSheet } from './RenameSheet';
@@ -38,7 +39,14 @@ export function ProfileSettings(): ReactNode {
           onPress={() => setEditing('level')}
         />
       </RowGroup>
-      {move.isError && <ErrorNotice error={move.error} onRetry={() => move.mutate(move.variables)} />}
+      {move.isError && (
+        <Notice
+          tone="error"
+          icon="alert-circle-outline"
+          message={`Your city wasn't changed. ${explain(move.error)}`}
+          action={{ label: 'Retry', onPress: () => move.mutate(move.variables) }}
+        />
+      )}
       {editing === 'name' && <RenameSheet onClose={close} />}
       {editing === 'level' && <LevelSheet onClose={close} />}
       <CitySheet
