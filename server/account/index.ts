@@ -1,1 +1,25 @@
-export {};
+import { paths } from '@sparedex/domain/documents';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
+
+import { serve } from '../shared/callable';
+import { beginDeletion, finishDeletion } from './deletion';
+import { spreadName } from './names';
+
+const UNTIL_DONE = { retry: true, timeoutSeconds: 540 };
+
+export const deleteAccount = serve(beginDeletion);
+
+export const finishOnDeletion = onDocumentCreated(
+  { document: paths.deletion('{uid}'), ...UNTIL_DONE },
+  ({ data }) => data && finishDeletion(getFirestore(), getAuth(), data.id),
+);
+
+export const spreadOnRename = onDocumentUpdated(
+  { document: paths.profile('{uid}'), ...UNTIL_DONE },
+  async ({ data }) => {
+    if (data && data.before.get('trainerName') !== data.after.get('trainerName'))
+      await spreadName(getFirestore(), data.after.id);
+  },
+);
