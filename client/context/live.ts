@@ -1,11 +1,9 @@
 import { PAGE_SIZE } from '@sparedex/domain/limits';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useOnline } from '@/lib/connection';
+import { TIME_LIMIT_MS, useOnline } from '@/lib/connection';
 import { unreachableError } from '@/lib/serviceError';
 import type { Unsubscribe, Watcher } from '@/lib/services/watch';
-
-const FIRST_ANSWER_LIMIT_MS = 15_000;
 
 interface Progress {
   loading: boolean;
@@ -51,7 +49,7 @@ function useListener<Value>(
       clearTimeout(stall);
       setHeard((last) => ({ key, listener, error, value: last?.key === key ? last.value : undefined }));
     };
-    const stall = setTimeout(() => fail(unreachableError()), FIRST_ANSWER_LIMIT_MS);
+    const stall = setTimeout(() => fail(unreachableError()), TIME_LIMIT_MS);
     const stop = listen({
       next(value) {
         clearTimeout(stall);

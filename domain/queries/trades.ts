@@ -1,10 +1,9 @@
 import { pairId } from '../documents';
 import { OPEN_STATUSES } from '../trades/types';
-import { DOCUMENT_ID, type Condition, type QuerySpec } from './spec';
+import type { Condition, QuerySpec } from './spec';
 
 /** A badge shows no number above 99. */
 const MAX_TURNS_COUNTED = 100;
-const RENAMES_PER_BATCH = 400;
 
 /** The rules let a trainer list only what names them as a party. */
 function ownNegotiations(uid: string, ...conditions: Condition[]): QuerySpec {
@@ -35,13 +34,8 @@ export function openBetweenQuery(uid: string, otherId: string): QuerySpec {
   return ownNegotiations(uid, ['openPair', '==', pairId(uid, otherId)]);
 }
 
-export function everyNegotiationQuery(uid: string, afterId?: string): QuerySpec {
-  return {
-    ...ownNegotiations(uid),
-    orderBy: [[DOCUMENT_ID, 'asc']],
-    startAfter: afterId === undefined ? undefined : [afterId],
-    limit: RENAMES_PER_BATCH,
-  };
+export function everyNegotiationQuery(uid: string): QuerySpec {
+  return ownNegotiations(uid);
 }
 
 export function offersOfEntryQuery(entryId: string): QuerySpec {

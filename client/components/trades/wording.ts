@@ -1,9 +1,10 @@
+import { speciesById } from '@sparedex/domain/catalog';
 import { creatureLabel } from '@sparedex/domain/creatures/describe';
 import type { Tone } from '@sparedex/domain/look';
+import { sideOf } from '@sparedex/domain/trades/items';
 import { counterpartOf, turnOf } from '@sparedex/domain/trades/negotiation';
 import { mayTake } from '@sparedex/domain/trades/transition';
 import type { Action, Negotiation, Status, TradeEvent } from '@sparedex/domain/trades/types';
-import { WORDING } from '@sparedex/domain/wording';
 
 import type { IconName } from '@/components/ui/Icon';
 
@@ -31,9 +32,16 @@ export function describeEvent(negotiation: Negotiation, uid: string, event: Trad
   return `${who} ${event.kind === 'withdraw' ? `withdrew ${creatureLabel(event.creature)}` : DEEDS[event.kind]}`;
 }
 
-/** Null unless the last thing that happened was a withdrawal. */
-export function describeWithdrawal({ history }: Negotiation): string | null {
-  return history.at(-1)?.kind === 'withdraw' ? `The offer changed: ${WORDING.itemWithdrawn}.` : null;
+export function followsWithdrawal({ history }: Negotiation): boolean {
+  return history.at(-1)?.kind === 'withdraw';
+}
+
+/** "Shiny Dragonite +2" */
+export function describeSide({ items }: Negotiation, ownerId: string): string {
+  const [first, ...rest] = sideOf(items, ownerId);
+  if (!first) return '(nothing)';
+  const { shiny, speciesId } = first.creature;
+  return `${shiny ? 'Shiny ' : ''}${speciesById(speciesId).name}${rest.length > 0 ? ` +${rest.length}` : ''}`;
 }
 
 /** Where things stand for the trainer, and what to do next. */
