@@ -4,7 +4,7 @@ const expoPresets = {
 };
 
 const clientAlias = { '^@/(.*)$': '<rootDir>/client/$1' };
-const generated = ['<rootDir>/.local', '<rootDir>/server/dist'];
+const generated = ['<rootDir>/.local', '<rootDir>/(client|dev|server)/dist'];
 
 /** Plain TypeScript on Node. `rules` and `server` need the emulators. */
 const onNode = (name) => ({

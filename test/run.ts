@@ -6,7 +6,7 @@ import { seedCatalog } from '@sparedex/server/commands/catalog';
 import sirv from 'sirv';
 
 import { startEmulators } from '../dev/stack/emulators';
-import { LOCAL, ROOT } from '../dev/stack/environment';
+import { buildFolder, LOCAL, ROOT } from '../dev/stack/environment';
 import { exportWebApp, startExpo } from '../dev/stack/expo';
 import { runCommand, supervise } from '../dev/stack/lifetime';
 import { checkPrerequisites } from '../dev/stack/prerequisites';
@@ -26,7 +26,7 @@ async function startBackend({ watch = false } = {}) {
 }
 
 async function serveMinifiedApp() {
-  const web = path.join(ROOT, 'dev/dist', String(addresses.ports.app));
+  const web = buildFolder(addresses, 'web');
   await exportWebApp(web);
   createServer(sirv(web, { single: true, maxAge: 3600 })).listen(addresses.ports.app, addresses.host);
 }

@@ -6,6 +6,7 @@ import type { Services } from '@/lib/services';
 import type { Account } from '@/lib/services/auth';
 
 import type { AccountScope } from './accountScope';
+import { wipeAccount, wipeDeletedAccounts } from './deletion';
 import { followOwnProfile } from './ownProfile';
 
 export type Session =
@@ -47,9 +48,8 @@ export function createSession(services: Services): StoreApi<Session> {
   /** Only deleting the account removes a profile, whether this device asked for it or another. */
   async function forget({ uid }: Account): Promise<void> {
     current?.abort();
-    const storage = accountStorage(services.storage, uid);
     try {
-      await storage.remove(await storage.keys());
+      await wipeAccount(services.storage, uid);
     } finally {
       await services.auth.signOut();
     }
@@ -58,8 +58,10 @@ export function createSession(services: Services): StoreApi<Session> {
   services.auth.watch((account) => {
     current?.abort();
     current = new AbortController();
-    if (account) open(account, current.signal);
-    else enter({ phase: 'visitor' });
+    if (account) return open(account, current.signal);
+    enter({ phase: 'visitor' });
+    // If this fails, the next start tries again.
+    wipeDeletedAccounts(services.storage).catch(() => undefined);
   });
   return session;
 }

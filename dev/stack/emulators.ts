@@ -7,11 +7,11 @@ import { bundleFunctions } from '@sparedex/server/commands/bundle';
 
 import deployConfig from '../../firebase.json';
 import { PROJECT_ID, type Addresses } from './addresses';
-import { OFFLINE, ROOT, writeQuietCliConfig } from './environment';
+import { buildFolder, OFFLINE, ROOT, writeQuietCliConfig } from './environment';
 import { becomesReady, onEnd, SetupError, supervise } from './lifetime';
 
 interface Options {
-  /** Holds the built functions and the logs. */
+  /** Holds the logs. */
   folder: string;
   /** Rebuilds the functions as their source changes. */
   watch: boolean;
@@ -45,7 +45,7 @@ export async function startEmulators(
   addresses: Addresses,
   { folder, watch, flags = [] }: Options,
 ): Promise<{ failure: Promise<never> }> {
-  const functionsFolder = path.join(folder, 'functions');
+  const functionsFolder = buildFolder(addresses, 'functions');
   const build = await bundleFunctions(functionsFolder);
   await (watch ? build.watch() : build.dispose());
   writeFileSync(

@@ -1,10 +1,17 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import type { Addresses } from './addresses';
+
 export const ROOT = path.join(__dirname, '../..');
 
-/** Everything that dev and tests generate. Deleting it starts afresh. */
+/** The data, logs and reports of dev and tests. Deleting it starts afresh. */
 export const LOCAL = path.join(ROOT, '.local');
+
+/** Not under `LOCAL`: the functions emulator doesn't watch folders whose names start with a dot. */
+export function buildFolder({ ports }: Addresses, part: 'functions' | 'web'): string {
+  return path.join(ROOT, 'dev/dist', String(ports.app), part);
+}
 
 /** Stops the Admin SDK, the Firebase CLI and Expo from calling outside hosts. */
 export const OFFLINE = {

@@ -1,4 +1,5 @@
 import { TONES } from '@sparedex/domain/look';
+import { initialOf } from '@sparedex/domain/showcase/describe';
 import type { ReactNode } from 'react';
 import { Text, View } from 'react-native';
 
@@ -16,7 +17,7 @@ export function Avatar({ name, size = 44 }: { name: string; size?: number }): Re
         className="font-display text-brand-pale"
         style={{ fontSize: size * 0.4 }}
       >
-        {(/[a-z0-9]/i.exec(name)?.[0] ?? name.charAt(0)).toUpperCase()}
+        {initialOf(name)}
       </Text>
     </View>
   );

@@ -53,6 +53,7 @@ export function SwipeRow({
       enabled={selected === undefined}
       renderRightActions={bin}
       onSwipeableOpenStartDrag={() => (swiped.current = true)}
+      onSwipeableWillClose={() => setTimeout(() => (swiped.current = false), 200)}
       onSwipeableWillOpen={() => {
         swipeable.current?.close();
         onDelete();
@@ -65,7 +66,6 @@ export function SwipeRow({
           aria-checked={selected}
           accessibilityActions={DELETE_ACTION}
           onAccessibilityAction={onDelete}
-          onPressIn={() => (swiped.current = false)}
           onPress={() => swiped.current || onPress()}
           onLongPress={onLongPress && (() => swiped.current || onLongPress())}
           className="flex-1 flex-row py-3 pl-3.5 pr-1"

@@ -12,6 +12,8 @@ const isBackend = (url) => !isApp(url);
 /** Cuts a device off. The app's own files still load, as they do on a phone. Resolves to the way back. */
 export async function goOffline(page) {
   const device = page.context();
+  // Chromium takes a page that a route served for a public one, which may not call loopback unasked.
+  await device.grantPermissions(['local-network-access']);
   await device.route(isApp, async (route) => route.fulfill({ response: await route.fetch() }));
   await device.setOffline(true);
   return async () => {
