@@ -3,13 +3,10 @@ import { WRITES_PER_BATCH } from '@sparedex/domain/limits';
 import { isRefusal } from '@/lib/serviceError';
 import type { Owner } from '@/lib/services/lists';
 
+import { inFlight } from './inFlight';
 import { inGroups } from './inGroups';
 import type { Link } from './link';
 import type { Edit, ListItem } from './types';
-
-/** As many as the Firestore SDK puts on the wire at once. */
-const BATCHES_IN_FLIGHT = 10;
-export const EDITS_IN_FLIGHT = BATCHES_IN_FLIGHT * WRITES_PER_BATCH;
 
 /** Once in its batch and twice alone, since a lock or a change of city can come and go between two tries. */
 const REFUSALS_BEFORE_HOLD = 3;
@@ -52,9 +49,9 @@ export async function sendQueue<Item extends ListItem>({
 
     const suspects = edits.filter((edit) => refusals.has(edit));
     const others = edits.filter((edit) => !refusals.has(edit));
-    await inFlight(suspects, (edit) => send([edit]).then(() => true));
+    await inFlight(suspects, clock, (edit) => send([edit]).then(() => true));
     // Stops at the first refusal: a stale city would have every batch refused.
-    await inFlight(inGroups(others, WRITES_PER_BATCH), send);
+    await inFlight(inGroups(others, WRITES_PER_BATCH), clock, send);
 
     if (edits.some((edit) => refusals.has(edit) && local.isQueued(edit))) {
       owner = await scope.services.lists.readOwner(scope.uid);
@@ -66,18 +63,4 @@ export async function sendQueue<Item extends ListItem>({
 function nullIfRefused(error: unknown): null {
   if (isRefusal(error)) return null;
   throw error;
-}
-
-/** Runs several jobs at a time, and starts no more once one has answered false or failed. */
-async function inFlight<Job>(jobs: Job[], run: (job: Job) => Promise<boolean>): Promise<void> {
-  const waiting = [...jobs].reverse();
-  const failures: unknown[] = [];
-  async function work(): Promise<void> {
-    for (let job = waiting.pop(); job; job = waiting.pop()) {
-      const goOn = await run(job).catch((error: unknown) => void failures.push(error));
-      if (!goOn) waiting.length = 0;
-    }
-  }
-  await Promise.all(Array.from({ length: BATCHES_IN_FLIGHT }, work));
-  if (failures.length > 0) throw failures[0];
 }

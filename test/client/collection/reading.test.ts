@@ -145,3 +145,22 @@ it('syncs an import in full batches, without a storm of renders or saves', async
   expect(renders.mock.calls.length).toBeLessThan(10);
   expect(saves.mock.calls.length).toBeLessThan(10);
 });
+
+it.each([
+  ['a good connection', 100, 10],
+  ['a weak one', 5000, 1],
+])('on %s, where a batch takes %i ms, %i go at once', async (_, delay, most) => {
+  const phone = await new Phone(server).startAndSync();
+  const write = server.entries.write.bind(server.entries);
+  let [open, peak] = [0, 0];
+  jest.spyOn(server.entries, 'write').mockImplementation(async (...batch) => {
+    peak = Math.max(peak, ++open);
+    await new Promise((resolve) => setTimeout(resolve, delay));
+    open--;
+    return write(...batch);
+  });
+  await phone.actions.add(creatures(400));
+  await pass(4 * MINUTE);
+  expect(peak).toBe(most);
+  expect(phone.state.sending).toBe(0);
+});
