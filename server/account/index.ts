@@ -4,10 +4,9 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
 
 import { serve } from '../shared/callable';
+import { UNTIL_DONE } from '../shared/untilDone';
 import { beginDeletion, finishDeletion } from './deletion';
 import { spreadName } from './names';
-
-const UNTIL_DONE = { retry: true, timeoutSeconds: 540 };
 
 export const deleteAccount = serve(beginDeletion);
 

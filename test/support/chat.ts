@@ -1,0 +1,26 @@
+import { randomUUID } from 'node:crypto';
+
+import { paths } from '@sparedex/domain/documents';
+import { FieldValue } from 'firebase-admin/firestore';
+
+import { send } from '../../server/messages/send';
+
+export const callOf = (db, trainer) => ({ db, uid: trainer.id, signedInAt: Date.now() });
+
+/** Sends a message through the server's own handler, now or at the time given. */
+export const say = (db, from, to, body = 'Hello', at?) =>
+  send(callOf(db, from), { id: randomUUID(), trainerId: to.id, body }, () => at ?? Date.now());
+
+/** "Message 1" and onwards, a minute apart and ending an hour ago, so that they leave the sender's limit alone. */
+export async function sayMany(db, from, to, count) {
+  const start = Date.now() - (count + 60) * 60_000;
+  for (let number = 1; number <= count; number++)
+    await say(db, from, to, `Message ${number}`, start + number * 60_000);
+}
+
+export const block = (db, blocker, blocked) =>
+  db
+    .doc(paths.block(blocker.id, blocked.id))
+    .set({ blockerId: blocker.id, blockedId: blocked.id, createdAt: FieldValue.serverTimestamp() });
+
+export const changeProfile = (db, trainer, change) => db.doc(paths.profile(trainer.id)).update(change);
