@@ -85,7 +85,8 @@ service cloud.firestore {
         && exists(at('cities', string(data.cityId)))
         && (data.trainerLevel == null || isWhole(data.trainerLevel, 1, 50))
         && data.isPublic is bool
-        && data.formerNames.size() <= 3;
+        && data.formerNames.size() <= 3
+        && isDistinctList(namesOf(data));
     }
 
     // A rename gives up at most one name, the one it replaces or the oldest kept, and must release it.
@@ -198,6 +199,7 @@ service cloud.firestore {
       return id.matches('[A-Za-z0-9-]{1,40}');
     }
 
+    // A device reads an item to learn why its edit was refused, and must be able to find that there is none.
     match /entries/{id} {
       allow get: if request.auth != null && resource == null;
       allow read: if isTrainer(resource.data.ownerId);
