@@ -8,7 +8,7 @@ import { formatCount } from '@sparedex/domain/wording';
 import type { VNode } from 'preact';
 
 import { MARK_URI } from '../art';
-import { drawable } from './drawable';
+import { drawable } from './font';
 import { Glyph } from './Glyph';
 import { Panel } from './Panel';
 import { CENTERED, COLUMN, ONE_LINE, ROW } from './styles';

@@ -1,26 +1,12 @@
-import { readFileSync } from 'node:fs';
-
 import { renderAsync } from '@resvg/resvg-js';
 import { CARD_SIZE } from '@sparedex/domain/links';
 import { readBestOffers, readPage, readSummary } from '@sparedex/domain/showcase/read';
 import type { Firestore } from 'firebase-admin/firestore';
-import satori, { type Font } from 'satori';
+import satori from 'satori';
 
 import { readerOf, withCity, type Owner } from '../trainers';
 import { Card } from './Card';
-
-const FONTS: Font[] = [
-  {
-    name: 'Poppins',
-    weight: 500,
-    data: readFileSync(require.resolve('@expo-google-fonts/poppins/500Medium/Poppins_500Medium.ttf')),
-  },
-  {
-    name: 'Poppins',
-    weight: 700,
-    data: readFileSync(require.resolve('@expo-google-fonts/poppins/700Bold/Poppins_700Bold.ttf')),
-  },
-];
+import { FONTS } from './font';
 
 /** A PNG of a trainer's best offers and wishes. */
 export async function drawCard(db: Firestore, owner: Owner): Promise<Buffer> {

@@ -96,7 +96,12 @@ h2 { margin: 8px 4px -4px; letter-spacing: 0.18em }
 `;
 
 const WIDTHS = `
-@media (max-width: 374px) { form .button span { display: none } }
+@media (max-width: 374px) {
+  form .button span { display: none }
+  dt { letter-spacing: 0 }
+  h3 { font-size: 0.9375rem }
+  .emblem { width: 46px; height: 46px }
+}
 @media (min-width: 560px) { .tiles { --across: 3 } .lists .buttons .button { flex: 0 0 220px } }
 @media (min-width: 720px) { .filters { grid-template-columns: 5fr 7fr } .field input { width: 0 } }
 @media (min-width: 1060px) {
