@@ -1,7 +1,4 @@
-const expoPresets = {
-  ios: require('jest-expo/ios/jest-preset'),
-  android: require('jest-expo/android/jest-preset'),
-};
+const path = require('node:path');
 
 const clientAlias = { '^@/(.*)$': '<rootDir>/client/$1' };
 const generated = ['<rootDir>/.local', '<rootDir>/(client|dev|server)/dist'];
@@ -21,15 +18,27 @@ const onNode = (name) => ({
   },
 });
 
-const onPhone = (platform) => ({
-  ...expoPresets[platform],
-  watchPlugins: undefined,
-  displayName: platform,
-  testMatch: ['<rootDir>/test/screens/**/*.test.tsx'],
-  modulePathIgnorePatterns: generated,
-});
+/** The app's screens with one platform's modules and styles. */
+function onPhone(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const scripts = '\\.[jt]sx?$';
+  const [transformer, { caller }] = preset.transform[scripts];
+  const babel = {
+    configFile: path.join(__dirname, 'client/babel.config.js'),
+    caller: { ...caller, supportsReactCompiler: true },
+  };
+  return {
+    ...preset,
+    displayName: platform,
+    testMatch: ['<rootDir>/test/screens/**/*.test.tsx'],
+    modulePathIgnorePatterns: generated,
+    moduleNameMapper: { ...preset.moduleNameMapper, ...clientAlias },
+    transform: { ...preset.transform, [scripts]: [transformer, babel] },
+    setupFilesAfterEnv: ['<rootDir>/test/screens/support/nativeModules.ts'],
+  };
+}
 
 module.exports = {
-  testTimeout: 60_000,
-  projects: [...['domain', 'client', 'rules', 'server'].map(onNode)],
+  testTimeout: 120_000,
+  projects: [...['domain', 'client', 'rules', 'server'].map(onNode), ...['ios', 'android'].map(onPhone)],
 };

@@ -6,6 +6,9 @@ import type { Profile } from '@sparedex/domain/profile/types';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 
 import type { Admin } from '../stack/admin';
+import { entryOf, wishOf } from './fields';
+
+export { entryOf, wishOf };
 
 export const PASSWORD = 'sparedex-demo';
 
@@ -75,30 +78,6 @@ async function addItems(
     await batch.commit();
   }
   return documents.map(({ id }) => id);
-}
-
-/** A tradeable Dragonite, unless told otherwise. */
-export function entryOf(fields: Partial<EntryFields> = {}): EntryFields {
-  return {
-    speciesId: 149,
-    cp: 3000,
-    level: 30,
-    shiny: false,
-    fastMoveId: null,
-    chargedMoveIds: [],
-    traits: [],
-    gender: null,
-    catchYear: null,
-    note: '',
-    tradeable: true,
-    importKey: null,
-    ...fields,
-  };
-}
-
-/** A wish for any Dragonite, unless told otherwise. */
-export function wishOf(fields: Partial<WishFields> = {}): WishFields {
-  return { speciesId: 149, minCp: null, minLevel: null, shinyRequired: false, wantedMoveIds: [], ...fields };
 }
 
 export function addEntries(

@@ -5,7 +5,7 @@ import { tradeBan } from '@sparedex/domain/creatures/trading';
 import type { EntryFields, Trait, WishFields } from '@sparedex/domain/creatures/types';
 import { CP } from '@sparedex/domain/limits';
 
-import { entryOf, wishOf } from './arrange';
+import { entryOf, wishOf } from './fields';
 
 interface Dice {
   below: (limit: number) => number;
