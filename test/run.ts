@@ -7,7 +7,7 @@ import sirv from 'sirv';
 
 import { startEmulators } from '../dev/stack/emulators';
 import { buildFolder, LOCAL, ROOT } from '../dev/stack/environment';
-import { exportWebApp, startExpo } from '../dev/stack/expo';
+import { exportApp, startExpo } from '../dev/stack/expo';
 import { runCommand, supervise } from '../dev/stack/lifetime';
 import { checkPrerequisites } from '../dev/stack/prerequisites';
 import { chromiumPath } from './e2e/support/chromium';
@@ -27,7 +27,7 @@ async function startBackend({ watch = false } = {}) {
 
 async function serveMinifiedApp() {
   const web = buildFolder(addresses, 'web');
-  await exportWebApp(web);
+  await exportApp('dev', web, ['--platform=web']);
   createServer(sirv(web, { single: true, maxAge: 3600 })).listen(addresses.ports.app, addresses.host);
 }
 

@@ -5,10 +5,12 @@ import { LOOPBACK, type Addresses } from './addresses';
 import { OFFLINE, ROOT } from './environment';
 import { becomesReady, SetupError, supervise } from './lifetime';
 
-function expo(args: string[], env: Record<string, string> = {}): ChildProcess {
+type Project = 'client' | 'dev';
+
+function expo(project: Project, args: string[], env: Record<string, string> = {}): ChildProcess {
   const unattended = process.stdin.isTTY ? {} : { EXPO_UNSTABLE_HEADLESS: '1' };
   return spawn(process.execPath, ['--dns-result-order=ipv4first', require.resolve('expo/bin/cli'), ...args], {
-    cwd: path.join(ROOT, 'dev'),
+    cwd: path.join(ROOT, project),
     stdio: 'inherit',
     env: { ...process.env, ...OFFLINE, ...unattended, ...env },
   });
@@ -17,7 +19,9 @@ function expo(args: string[], env: Record<string, string> = {}): ChildProcess {
 /** Serves the app from its source. */
 export async function startExpo({ host, ports, appUrl }: Addresses): Promise<{ exit: Promise<number> }> {
   const reach = host === LOOPBACK ? '--localhost' : '--lan';
-  const child = expo(['start', reach, `--port=${ports.app}`], { REACT_NATIVE_PACKAGER_HOSTNAME: host });
+  const child = expo('dev', ['start', reach, `--port=${ports.app}`], {
+    REACT_NATIVE_PACKAGER_HOSTNAME: host,
+  });
   const exit = supervise(child);
   const answers = (): Promise<boolean> =>
     fetch(`${appUrl}/status`).then(
@@ -28,9 +32,8 @@ export async function startExpo({ host, ports, appUrl }: Addresses): Promise<{ e
   return { exit };
 }
 
-/** Writes the minified browser build. */
-export async function exportWebApp(folder: string): Promise<void> {
-  if ((await supervise(expo(['export', '--platform=web', `--output-dir=${folder}`]))) !== 0) {
-    throw new SetupError('The browser build failed.');
-  }
+/** Writes minified bundles. */
+export async function exportApp(project: Project, folder: string, flags: string[]): Promise<void> {
+  const code = await supervise(expo(project, ['export', `--output-dir=${folder}`, ...flags]));
+  if (code !== 0) throw new SetupError('The export failed.');
 }
