@@ -13,7 +13,7 @@ import {
   type Transaction,
 } from 'firebase/firestore';
 
-import { isRefusal, ServiceError } from '@/lib/serviceError';
+import { isRefusal, ServiceError, unreachableError } from '@/lib/serviceError';
 import type { ProfileService } from '@/lib/services/profiles';
 
 import type { FirebaseHandles } from './handles';
@@ -34,7 +34,10 @@ function explainClaim(error: unknown): never {
 export function createProfileService({ db }: FirebaseHandles): ProfileService {
   /** The SDK would queue a plain write, and could make a profile public long after saying that it failed. */
   function writeNow(write: (transaction: Transaction) => Promise<void>): Promise<void> {
-    return request(() => runTransaction(db, write, { maxAttempts: 1 }));
+    let givenUp = false;
+    const attempt = (transaction: Transaction): Promise<void> =>
+      givenUp ? Promise.reject(unreachableError()) : write(transaction);
+    return request(() => runTransaction(db, attempt)).finally(() => (givenUp = true));
   }
 
   async function readIfAllowed(path: string): Promise<DocumentData | undefined> {
