@@ -22,17 +22,18 @@ export function csvOf(header: string, rows: Cells[]): string {
   return [header, ...rows.map((row) => columns.map((column) => row[column] ?? '').join(','))].join('\n');
 }
 
-/** A made-up Poke Genie export with rows as long as real ones. A longer one starts with a shorter one's rows. */
-export function genieExport(count: number): string {
+/** A made-up Poke Genie export with rows as long as real ones. */
+export function genieExport(count: number, seed = 0): string {
   const plain = allSpecies().filter(({ name, tradable }) => tradable && !name.includes(' '));
-  const rows = Array.from({ length: count }, (_, index): Cells => {
+  const rows = Array.from({ length: count }, (_, position): Cells => {
+    const index = seed + position;
     const species = plain[(index * 37) % plain.length]!;
     const level = 1 + ((index * 7) % 40);
     const hidden = [index % 16, (index * 3) % 16, (index >> 4) % 16] as const;
     const ranks = GENIE_HEADER.split(',').filter((column) => column.endsWith(')'));
     return {
       ...Object.fromEntries(ranks.map((column) => [column, 1000 + (index % 3000)])),
-      Index: index + 1,
+      Index: position + 1,
       Name: species.name,
       'Pokemon Number': species.dex,
       Gender: index % 2 ? '♀' : '♂',

@@ -101,7 +101,7 @@ export function ImportPreview({ plan, choices, onChange, error, onImport, onCanc
             title="Nothing new to import"
             message={
               alreadyInCount > 0
-                ? 'Every creature in this file is already in your storage.'
+                ? 'Every creature read from this file is already in your storage.'
                 : 'Fix the rows above, then choose the file again.'
             }
           >

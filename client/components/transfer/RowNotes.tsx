@@ -29,7 +29,7 @@ export function RowNotes({ title, tone, notes }: Props): ReactNode {
         <Text variant="detail" tone={tone} className="min-w-[72px]">
           Row {formatCount(row)}
         </Text>
-        <Text variant="detail" className="flex-1">
+        <Text variant="detail" className="min-w-0 flex-1">
           {reason}
         </Text>
       </View>
