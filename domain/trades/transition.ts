@@ -54,7 +54,9 @@ function refuseTerms(negotiation: Negotiation, step: Step): string | null {
   if (new Set(items.map(({ entryId }) => entryId)).size < items.length)
     return 'A creature can be in the offer only once.';
   if (!fillsBothSides(negotiation, items)) return SIDE_SIZES;
-  return areSameItems(items, negotiation.items) ? 'Add or remove a creature to counter.' : null;
+  if (step.action === 'counter' && areSameItems(items, negotiation.items))
+    return 'Add or remove a creature to counter.';
+  return null;
 }
 
 function withItems(negotiation: Negotiation, actorId: string, items: readonly TradeItem[]): Negotiation {

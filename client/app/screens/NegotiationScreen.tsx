@@ -21,7 +21,7 @@ export function NegotiationScreen({ navigation, route }: RouteProps<'Negotiation
     <DraftNegotiation
       key={trainerId}
       trainerId={trainerId}
-      onProposed={(id) => navigation.replaceParams({ negotiationId: id })}
+      onProposed={(id) => navigation.isFocused() && navigation.replaceParams({ negotiationId: id })}
     />
   );
 }

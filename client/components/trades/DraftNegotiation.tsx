@@ -47,10 +47,11 @@ function DraftEditor({ draft, onProposed }: Pick<Props, 'onProposed'> & { draft:
   const send = useSendStep(draft);
   const proposal = useMutation({
     mutationFn: () => send({ action: 'propose', items: draft.items }),
-    onSuccess: () => save([]),
+    onSuccess() {
+      onProposed(draft.id);
+      void save([]);
+    },
   });
-  // This callback, unlike the one above, is dropped if the trainer has left the screen.
-  const propose = (): void => proposal.mutate(undefined, { onSuccess: () => onProposed(draft.id) });
 
   function edit(items: TradeItem[]): void {
     proposal.reset();
@@ -62,14 +63,14 @@ function DraftEditor({ draft, onProposed }: Pick<Props, 'onProposed'> & { draft:
       negotiation={draft}
       footer={
         <>
-          <StepFailure error={proposal.error} onRetry={propose} />
-          <Button label="Propose" busy={proposal.isPending} onPress={propose} />
+          <StepFailure error={proposal.error} onRetry={proposal.mutate} />
+          <Button label="Propose" busy={proposal.isPending} onPress={proposal.mutate} />
         </>
       }
     >
       {!proposal.isPending && <RelatedTrade trainerId={counterpart.id} />}
       <Offer counterpart={counterpart} items={draft.items} onChange={proposal.isPending ? undefined : edit} />
-      {draft.items.length > 0 && <DiscardDraft counterpart={counterpart} />}
+      {draft.items.length > 0 && !proposal.isPending && <DiscardDraft counterpart={counterpart} />}
     </NegotiationFrame>
   );
 }
