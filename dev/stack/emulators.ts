@@ -1,5 +1,5 @@
 import { spawn } from 'node:child_process';
-import { mkdtempSync, openSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, openSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -58,6 +58,7 @@ export async function startEmulators(
   writeQuietCliConfig(scratch);
   onEnd(() => [config, scratch].forEach((made) => rmSync(made, { recursive: true, force: true })));
 
+  mkdirSync(folder, { recursive: true });
   const log = path.join(folder, 'emulators.log');
   const output = openSync(log, 'w');
   const cli = spawn(

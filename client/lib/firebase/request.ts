@@ -10,7 +10,10 @@ const FUNCTION_REFUSALS =
 
 export function toServiceError(error: unknown): unknown {
   if (!(error instanceof FirebaseError)) return error;
-  if (FUNCTION_REFUSALS.test(error.code)) return new ServiceError('refused', error.message, { cause: error });
+  if (FUNCTION_REFUSALS.test(error.code)) {
+    // The SDK appends the HTTP status.
+    return new ServiceError('refused', error.message.replace(/ \[\d+\]$/, ''), { cause: error });
+  }
   if (error.code === 'permission-denied')
     return new ServiceError('refused', "That isn't allowed.", { cause: error });
   return unreachableError(error);
