@@ -138,7 +138,8 @@ export function layoutOf(header: string[], below: string[][]): Layout {
       positions: { ...laterGeniePositions(header), ...positions, ...GENIE_POSITIONS },
     };
   }
-  return { source: 'spreadsheet', positions };
+  // Beside a Species column, Name holds nicknames.
+  return { source: 'spreadsheet', positions: has('species') ? { ...positions, name: undefined } : positions };
 }
 
 /** The columns that a file must have and this one lacks, as a message names them. */

@@ -58,7 +58,7 @@ export function identify(labels: string[], form: string, statedGender: Gender | 
   }
   if (dex === undefined) return { reason: name ? `No species is called ${quote(name)}` : 'Species is empty' };
 
-  const [usual, ...others] = formsNamedBy(dex, words, statedGender);
+  const [usual, ...others] = formsNamedBy(dex, words, namedGender ?? statedGender);
   if (!usual) return { reason: `No species has number ${dex}` };
 
   const ofForm = wordsOfForm(usual);

@@ -26,6 +26,11 @@ describe('Poke Genie', () => {
     ['a region', { Form: 'Alola' }, { name: 'Alolan Vulpix', adjustments: [] }],
     ['Galar', creature('Meowth', 52, 'Galar'), { name: 'Galarian Meowth' }],
     ['Galarian', creature('Darmanitan', 555, 'Galarian'), { name: 'Galarian Darmanitan' }],
+    [
+      'a stated form, whatever the gender',
+      { ...creature('Indeedee', 876, 'Male'), Gender: '♀' },
+      { name: 'Indeedee (Male)' },
+    ],
     ['a percentage', creature('Zygarde', 718, '10%'), { name: 'Zygarde (10%)' }],
     [
       'a form that is a gender',

@@ -137,6 +137,7 @@ test.each<[Cells, string]>([
   [{ Level: 52 }, 'Level 52 is above 50'],
   [{ Level: 30.3 }, 'Level 30.3 is not a whole or half number'],
   [{ Name: '' }, 'Species is empty'],
+  [{ Name: 100, Species: 'Dragonfly' }, 'No species is called “Dragonfly”'],
   [{ Name: 2050 }, 'No species has number 2050'],
   [{ Name: 'Dragonfly', '#': 1 }, 'No species is called “Dragonfly”'],
   [{ Name: 'Nidoran' }, '“Nidoran” needs ♀ or ♂ after it'],
