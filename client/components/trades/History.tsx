@@ -9,7 +9,7 @@ import { useTrainer } from '@/context/account';
 
 import { describeEvent } from './wording';
 
-/** What has happened, the latest first. */
+/** What has happened, the latest first. It takes focus so that a keyboard can scroll a trade that has no buttons. */
 export function History({ negotiation }: { negotiation: Negotiation }): ReactNode {
   const { id: uid } = useTrainer();
   const lines = negotiation.history.map((event, index) => (
@@ -22,7 +22,7 @@ export function History({ negotiation }: { negotiation: Negotiation }): ReactNod
   ));
   return (
     <Section label="History">
-      <Card role="list" aria-label="History">
+      <Card role="list" aria-label="History" tabIndex={0}>
         {lines.reverse()}
       </Card>
     </Section>
