@@ -11,11 +11,19 @@ export const callOf = (db, trainer) => ({ db, uid: trainer.id, signedInAt: Date.
 export const say = (db, from, to, body = 'Hello', at?) =>
   send(callOf(db, from), { id: randomUUID(), trainerId: to.id, body }, () => at ?? Date.now());
 
-/** "Message 1" and onwards, a minute apart and ending an hour ago, so that they leave the sender's limit alone. */
+/** A thread of "Message 1" and onwards, a minute apart. Only the last is unread. */
 export async function sayMany(db, from, to, count) {
-  const start = Date.now() - (count + 60) * 60_000;
-  for (let number = 1; number <= count; number++)
-    await say(db, from, to, `Message ${number}`, start + number * 60_000);
+  const batch = db.batch();
+  for (let number = 1; number < count; number++) {
+    const message = {
+      senderId: from.id,
+      body: `Message ${number}`,
+      createdAt: Date.now() - (count - number) * 60_000,
+    };
+    batch.set(db.collection(paths.messages(from.id, to.id)).doc(), message);
+  }
+  await batch.commit();
+  await say(db, from, to, `Message ${count}`);
 }
 
 export const block = (db, blocker, blocked) =>

@@ -43,7 +43,7 @@ export function Composer({ trainerId }: { trainerId: string }): ReactNode {
           invalid={body.length > MAX_MESSAGE_LENGTH}
           onChangeText={(typed) => drafts.write(trainerId, typed)}
           className="flex-1 web:[&>textarea]:[field-sizing:content]"
-          style={{ maxHeight: 120 }}
+          style={{ maxHeight: 130, lineHeight: 22 }}
         />
         <IconButton
           primary

@@ -24,7 +24,6 @@ export function MessageList({ thread, trainerName }: { thread: Thread; trainerNa
     if (isNew)
       return (
         <Notice
-          tone="brand"
           icon="shield-check-outline"
           message="Meet in a public place, by day, and bring a friend if you can. Never share your home address."
         />
