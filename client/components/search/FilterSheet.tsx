@@ -31,7 +31,7 @@ export function FilterSheet({ visible, filters, onApply, onClose }: Props): Reac
       visible={visible}
       title="Filters"
       onClose={onClose}
-      footer={<Button label="Show results" onPress={apply} />}
+      footer={<Button label="Apply" onPress={apply} />}
     >
       {filters.list === 'wishlist' && (
         <Notice message="A wish matches unless its minimum is above the top of your range." />

@@ -61,7 +61,7 @@ export function SearchList(choices: SearchChoices): ReactNode {
       keyOf={({ item }) => item.id}
       renderItem={(result) => (
         <ResultCard
-          result={result}
+          {...result}
           cityName={city.name}
           onPress={() => navigation.navigate('Profile', { name: result.trainerName })}
         />

@@ -18,5 +18,5 @@ export async function findSpecies(page, name) {
 export async function applyFilters(page, values) {
   await button(page, 'Filters').click();
   for (const [label, value] of Object.entries(values)) await field(sheet(page), label).fill(value);
-  await button(page, 'Show results').click();
+  await button(page, 'Apply').click();
 }
