@@ -11,7 +11,8 @@ export const paths = {
   profile: (uid: string): string => `profiles/${uid}`,
   /** The prefix keeps a name such as `__ash__` from being an id that Firestore reserves. */
   name: (trainerName: string): string => `names/n_${trainerName.toLowerCase()}`,
-  city: (cityId: number): string => `cities/${cityId}`,
+  /** Cities share a thousand documents, so that seeding them fits a day's free writes. */
+  city: (cityId: number): string => `cities/${cityId % 1000}`,
   species: (speciesId: number): string => `species/${speciesId}`,
   move: (moveId: number): string => `moves/${moveId}`,
   item: (list: ListName, id: string): string => `${list}/${id}`,

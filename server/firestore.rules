@@ -82,7 +82,7 @@ service cloud.firestore {
         && data.trainerName.matches('[A-Za-z0-9_-]{3,20}')
         && getAfter(at('names', 'n_' + data.trainerName.lower())).data.ownerId == uid
         && data.cityId is int
-        && exists(at('cities', string(data.cityId)))
+        && string(data.cityId) in get(at('cities', string(data.cityId % 1000))).data
         && (data.trainerLevel == null || isWhole(data.trainerLevel, 1, 50))
         && data.isPublic is bool
         && data.formerNames.size() <= 3

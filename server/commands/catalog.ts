@@ -1,25 +1,28 @@
 import { createHash } from 'node:crypto';
 
 import { allMoves, allSpecies } from '@sparedex/domain/catalog';
+import { cityFields } from '@sparedex/domain/cities/documents';
 import { allCities } from '@sparedex/domain/cities/list';
 import { paths } from '@sparedex/domain/documents';
 import type { Firestore } from 'firebase-admin/firestore';
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 100;
 
 type Document = readonly [path: string, data: object];
 
 function catalogDocuments(): Document[] {
+  const cities = new Map<string, object>();
+  for (const city of allCities()) {
+    const path = paths.city(city.id);
+    cities.set(path, Object.assign(cities.get(path) ?? {}, cityFields(city)));
+  }
   return [
     ...allSpecies().map(({ id, name, dex, fastMoveIds, chargedMoveIds, tradable }): Document => [
       paths.species(id),
       { name, dex, fastMoveIds, chargedMoveIds, tradable },
     ]),
     ...allMoves().map(({ id, name, kind }): Document => [paths.move(id), { name, kind }]),
-    ...allCities().map(({ id, name, region, country, countryCode }): Document => [
-      paths.city(id),
-      { name, region, country, countryCode },
-    ]),
+    ...cities,
   ];
 }
 

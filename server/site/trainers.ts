@@ -1,4 +1,4 @@
-import type { City } from '@sparedex/domain/cities/types';
+import { cityFromDocument } from '@sparedex/domain/cities/documents';
 import { paths } from '@sparedex/domain/documents';
 import { isTrainerName } from '@sparedex/domain/profile/schema';
 import type { Profile, Trainer } from '@sparedex/domain/profile/types';
@@ -19,8 +19,8 @@ export async function findPublicOwner(db: Firestore, name: string): Promise<Owne
 }
 
 export async function withCity(db: Firestore, owner: Owner): Promise<Trainer> {
-  const city = (await db.doc(paths.city(owner.cityId)).get()).data() as City;
-  return { ...owner, city: { ...city, id: owner.cityId } };
+  const cities = await db.doc(paths.city(owner.cityId)).get();
+  return { ...owner, city: cityFromDocument(owner.cityId, cities.data()) };
 }
 
 export function readerOf(db: Firestore): Reader {

@@ -60,8 +60,8 @@ export function species(id) {
 
 /** The database before every attempt. Each uid says what that trainer is to `owner`. */
 export const WORLD = {
-  [paths.city(CITY_IDS.Portland)]: { name: 'Portland' },
-  [paths.city(CITY_IDS.London)]: { name: 'London' },
+  [paths.city(CITY_IDS.Portland)]: { [CITY_IDS.Portland]: { name: 'Portland' } },
+  [paths.city(CITY_IDS.London)]: { [CITY_IDS.London]: { name: 'London' } },
   ...species(DRAGONITE),
   ...species(MEW),
   ...trainer('owner'),

@@ -1,4 +1,5 @@
 import { allSpecies } from '@sparedex/domain/catalog';
+import { cityFields } from '@sparedex/domain/cities/documents';
 import { allCities } from '@sparedex/domain/cities/list';
 import { cityLabel } from '@sparedex/domain/cities/types';
 import { paths } from '@sparedex/domain/documents';
@@ -24,7 +25,7 @@ test.each([0, 1, 2, 3, 50])(
   'a card of %d creatures with the longest names keeps within its margins',
   async (count) => {
     const [city] = longest(allCities(), cityLabel);
-    await db.doc(paths.city(city.id)).set(city);
+    await db.doc(paths.city(city.id)).set(cityFields(city));
     const species = longest(allSpecies(), ({ name }) => name).slice(0, count);
     const { width, height, data } = PNG.sync.read(
       await cardOf(

@@ -1,3 +1,4 @@
+import { cityFields } from '@sparedex/domain/cities/documents';
 import { paths } from '@sparedex/domain/documents';
 import { answer } from '@sparedex/server/site/answer';
 
@@ -10,7 +11,9 @@ export const SITE_URL = 'https://example.com/site';
 export function openSite() {
   const db = freshDatabase();
   const portland = { name: 'Portland', region: 'Oregon', country: 'United States', countryCode: 'US' };
-  beforeAll(() => db.doc(paths.city(CITY_IDS.Portland)).set(portland));
+  beforeAll(() =>
+    db.doc(paths.city(CITY_IDS.Portland)).set(cityFields({ ...portland, id: CITY_IDS.Portland })),
+  );
   afterAll(() => db.terminate());
 
   return {

@@ -1,3 +1,4 @@
+import { cityFromDocument } from '@sparedex/domain/cities/documents';
 import type { City } from '@sparedex/domain/cities/types';
 import { paths } from '@sparedex/domain/documents';
 import { planRename } from '@sparedex/domain/profile/rename';
@@ -50,7 +51,7 @@ export function createProfileService({ db }: FirebaseHandles): ProfileService {
   }
 
   async function city(cityId: number): Promise<City> {
-    return { ...((await readIfAllowed(paths.city(cityId))) as City), id: cityId };
+    return cityFromDocument(cityId, await readIfAllowed(paths.city(cityId)));
   }
 
   async function byId(uid: string): Promise<Trainer | null> {

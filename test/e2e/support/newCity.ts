@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 
+import { cityFields } from '@sparedex/domain/cities/documents';
 import { paths } from '@sparedex/domain/documents';
 
 import { db } from './fixtures';
@@ -9,6 +10,8 @@ export async function newCity() {
   const cityId = randomInt(1e9, 2e9);
   await db
     .doc(paths.city(cityId))
-    .set({ name: 'Pallet', region: 'Kanto', country: 'Japan', countryCode: 'JP' });
+    .set(cityFields({ id: cityId, name: 'Pallet', region: 'Kanto', country: 'Japan', countryCode: 'JP' }), {
+      merge: true,
+    });
   return cityId;
 }
