@@ -41,3 +41,10 @@ export async function wipeDeletedAccounts(storage: KeyValueStore): Promise<void>
   const notes = (await storage.keys()).filter((key) => key.startsWith(NOTE_PREFIX));
   for (const note of notes) await wipeAccount(storage, note.slice(NOTE_PREFIX.length));
 }
+
+/** An account that is still there at a later start was not deleted, so signing out must keep its unsynced edits. */
+export async function forgetLostDeletion({ uid, services }: AccountScope): Promise<void> {
+  const note = NOTE_PREFIX + uid;
+  const [asked] = await services.storage.read([note]);
+  if (asked && (await services.profiles.byId(uid))) await services.storage.remove([note]);
+}

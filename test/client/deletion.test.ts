@@ -1,5 +1,5 @@
 import { ServiceError, unreachableError } from '@/lib/serviceError';
-import { createDeletion, wipeDeletedAccounts } from '@/store/deletion';
+import { createDeletion, forgetLostDeletion, wipeDeletedAccounts } from '@/store/deletion';
 
 import { MemoryStorage } from '../support/memoryStorage';
 
@@ -23,4 +23,17 @@ test.each([
   expect(services.auth.signOut).toHaveBeenCalledTimes(error ? 0 : 1);
   await wipeDeletedAccounts(storage);
   expect(await storage.keys()).toEqual(keptInTheEnd);
+});
+
+test.each([
+  ['stays if the profile is still there', { id: 'ann' }, [ANNS]],
+  ['goes if the profile has gone', null, []],
+])('after an unanswered request and a restart, the copy %s', async (_, profile, kept) => {
+  const storage = new MemoryStorage({ [ANNS]: '1' });
+  const account = { remove: () => Promise.reject(unreachableError()) };
+  const scope = { uid: 'ann', services: { storage, account, profiles: { byId: async () => profile } } };
+  await expect(createDeletion(scope).request()).rejects.toThrow("Can't reach");
+  await forgetLostDeletion(scope);
+  await wipeDeletedAccounts(storage);
+  expect(await storage.keys()).toEqual(kept);
 });

@@ -15,7 +15,6 @@ import {
   sheet,
   shown,
   signIn,
-  tab,
   test,
 } from './support/fixtures';
 import { bubble, openThread, write } from './support/messages';

@@ -57,6 +57,7 @@ export function MessageList({ thread, trainerName }: { thread: Thread; trainerNa
       ListFooterComponent={top()}
       ListFooterComponentStyle={{ marginTop: 'auto' }}
       contentContainerStyle={{ flexGrow: 1, paddingHorizontal: 16, paddingTop: 12 }}
+      maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: 80 }}
       initialNumToRender={15}
       onEndReached={loadMore}
       onEndReachedThreshold={1}

@@ -21,8 +21,8 @@ export function useReadMark(trainerId: string, chat: Chat | null | undefined): v
   const online = useOnline();
   const focused = useIsFocused();
   const inFront = useSyncExternalStore(onAppStateChange, () => AppState.currentState === 'active');
-  // A mark that fails leaves the messages unread until the next look.
-  const { mutate: markRead } = useMutation({ mutationFn: messages.markRead });
+  // A mark that keeps failing leaves the messages unread until the next look.
+  const { mutate: markRead } = useMutation({ mutationFn: messages.markRead, retry: 2 });
   const looking = focused && inFront;
   const count = chat && chat.unread > 0 ? chat.received : 0;
 
