@@ -42,7 +42,7 @@ const EXAMPLES = {
   bestOffersQuery: [['ash']],
   blockedTrainersQuery: [['ash', 20]],
   blocksQuery: combinations(['blockerId', 'blockedId'], ['ash']),
-  changesQuery: combinations(LISTS, ['ash'], [20]),
+  changesQuery: combinations(LISTS, ['ash'], [20], [undefined], [undefined, 1]),
   everyConversationQuery: [['ash']],
   everyNegotiationQuery: [['ash']],
   lastEditQuery: combinations(LISTS, ['ash']),

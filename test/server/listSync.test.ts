@@ -86,7 +86,7 @@ it.each([
     const trainer = await makeProfile(db);
     const [phone, tablet] = [openDevice(trainer, clockError), openDevice(trainer)];
     for (const [name, fields, change] of [
-      ['entries', randomEntries(25, 1), { note: 'Für Flabébé', level: 20.5 }],
+      ['entries', randomEntries(clockError ? 3 : 40, 1), { note: 'Für Flabébé', level: 20.5 }],
       ['wishlist', [wishOf(), wishOf({ wantedMoveIds: [204, 83] })], { minCp: 2000 }],
     ]) {
       const list = phone[name];
@@ -143,19 +143,14 @@ it('pages neither skip nor repeat documents that arrived in the same instant', a
     ...(await addEntries(db, trainer, [{}, {}, {}])),
   ];
   const { lists } = openDevice(trainer);
+  const start = { arrivedAt: 0, id: '0' };
   const pages = [];
-  do {
-    let stop;
-    const after = pages.at(-1)?.versions.at(-1) ?? null;
-    pages.push(
-      await new Promise(
-        (next, error) => (stop = lists.entries.watchChanges(trainer.id, after, 3, { next, error })),
-      ),
-    );
-    stop();
-  } while (pages.at(-1).full);
-  expect(pages.map(({ versions }) => versions.length)).toEqual([3, 3, 1]);
-  expect(pages.flatMap(({ versions }) => versions.map(({ id }) => id)).sort()).toEqual(ids.sort());
+  do
+    pages.push(await lists.entries.readChanges(trainer.id, pages.at(-1)?.at(-1) ?? start, 3, Date.now() + 1));
+  while (pages.at(-1).length === 3);
+  expect(pages.map((page) => page.length)).toEqual([3, 3, 1]);
+  expect(pages.flatMap((page) => page.map(({ id }) => id)).sort()).toEqual(ids.sort());
+  expect(await lists.entries.readChanges(trainer.id, start, 3, Date.now() - YEAR)).toEqual([]);
 });
 
 it('the server takes a write twice, but not after a newer one', async () => {

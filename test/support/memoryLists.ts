@@ -60,10 +60,7 @@ class MemoryList<Item extends ListItem> implements RemoteList<Item> {
     let seen: Set<Document<Item>> | undefined;
     const report = () => {
       if (!this.listeners.has(report)) return;
-      const versions = [...this.documents.values()]
-        .filter((held) => held.ownerId === uid && (!after || byArrival(held, after) > 0))
-        .sort(byArrival)
-        .slice(0, size);
+      const versions = this.changes(uid, after, size);
       const fresh = versions.filter((version) => !seen?.has(version)).length;
       if (seen && fresh === 0) return;
       seen = new Set(versions);
@@ -73,6 +70,12 @@ class MemoryList<Item extends ListItem> implements RemoteList<Item> {
     this.listeners.add(report);
     void Promise.resolve().then(report);
     return () => void this.listeners.delete(report);
+  }
+
+  async readChanges(uid: string, after: Cursor, size: number, until: number) {
+    const versions = this.changes(uid, after, size).filter(({ arrivedAt }) => arrivedAt <= until * 1000);
+    this.documentsRead += versions.length;
+    return JSON.parse(JSON.stringify(versions));
   }
 
   async read(id: string) {
@@ -93,6 +96,13 @@ class MemoryList<Item extends ListItem> implements RemoteList<Item> {
         tradedAway: false,
       })),
     );
+  }
+
+  private changes(uid: string, after: Cursor | null, size: number) {
+    return [...this.documents.values()]
+      .filter((held) => held.ownerId === uid && (!after || byArrival(held, after) > 0))
+      .sort(byArrival)
+      .slice(0, size);
   }
 
   private allows(owner: Owner, { item, deleted, editedAt }: Write<Item>, now: number) {

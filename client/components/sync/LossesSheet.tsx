@@ -29,7 +29,7 @@ export function LossesSheet({ losses, onDismiss, onClose }: Props): ReactNode {
       visible
       tall
       title="Changes not kept"
-      subtitle="Made on this device, and overtaken before they synced"
+      subtitle="Overtaken before they could sync"
       onClose={onClose}
       footer={<Button label="Got it" onPress={onDismiss} />}
     >

@@ -25,7 +25,7 @@ import type { Cursor, ListService, Owner, RemoteList, Version, Write } from '@/l
 import type { Unsubscribe } from '@/lib/services/watch';
 
 import type { FirebaseHandles } from './handles';
-import { watchQuery } from './query';
+import { readQuery, watchQuery } from './query';
 import { request } from './request';
 
 /** A day over the least that the rules accept, so that a write may take its time. */
@@ -74,6 +74,10 @@ function remoteList<Item extends { id: string }>(
     };
   }
 
+  function toVersions(page: QueryDocumentSnapshot[]): Version<Item>[] {
+    return page.filter(({ metadata }) => !metadata.hasPendingWrites).map(toVersion);
+  }
+
   return {
     watchChanges(uid, after, size, watcher) {
       const query = changesQuery(list, uid, size, after ? toPosition(after) : undefined);
@@ -92,8 +96,7 @@ function remoteList<Item extends { id: string }>(
         const stopQuery = watchQuery(db, query, {
           next: (page) => {
             answered();
-            const confirmed = page.filter(({ metadata }) => !metadata.hasPendingWrites);
-            watcher.next({ versions: confirmed.map(toVersion), full: page.length === size });
+            watcher.next({ versions: toVersions(page), full: page.length === size });
           },
           error: fail,
         });
@@ -104,6 +107,11 @@ function remoteList<Item extends { id: string }>(
       };
       request(() => new Promise<void>(untilAnswered)).catch(fail);
       return unsubscribe;
+    },
+
+    async readChanges(uid, after, size, until) {
+      const query = changesQuery(list, uid, size, toPosition(after), Timestamp.fromMillis(until));
+      return toVersions(await readQuery(db, query));
     },
 
     async read(id) {

@@ -43,6 +43,8 @@ export interface RemoteList<Item> {
     size: number,
     watcher: Watcher<ChangePage<Item>>,
   ): Unsubscribe;
+  /** Up to `size` versions that arrived after a cursor and no later than `until`, in order of arrival. */
+  readChanges(uid: string, after: Cursor, size: number, until: number): Promise<Version<Item>[]>;
   read(id: string): Promise<Version<Item> | null>;
   /** All or nothing. `now` is the server's time, from which tombstones expire. */
   write(owner: Owner, writes: readonly Write<Item>[], now: number): Promise<void>;

@@ -4,9 +4,9 @@ import type { Unsubscribe } from '@/lib/services/watch';
 import type { Link } from './link';
 import type { ListItem } from './types';
 
-const CHANGES_PER_PAGE = 500;
-/** A watched page stays in memory and is reported whole, so one that has grown this long is left behind. */
-const LONGEST_WATCHED_PAGE = 20;
+/** A watched page stays in memory and is reported whole at every change, so it is kept short. */
+export const WATCHED_PAGE_SIZE = 25;
+const BACKLOG_PAGE_SIZE = 500;
 /** A write is dated just before it commits, so for a moment an earlier one can still appear behind it. */
 const SETTLE_MS = 3000;
 
@@ -18,10 +18,12 @@ interface FeedEvents {
   failed(): void;
 }
 
-/** Reads a list's changes a page at a time from the copy's cursor, and keeps watching the last page. */
+/** Watches for changes after the copy's cursor. When they fill the watched page, it reads on and watches again. */
 export class ChangeFeed<Item extends ListItem> {
-  private unsubscribe: Unsubscribe | null = null;
+  /** Ends the watch, or abandons the read, that is under way. */
+  private stop: Unsubscribe | null = null;
   private settleTimer?: ReturnType<typeof setTimeout>;
+  private backlogPageSize = BACKLOG_PAGE_SIZE;
 
   constructor(
     private readonly link: Link<Item>,
@@ -31,30 +33,35 @@ export class ChangeFeed<Item extends ListItem> {
   open(): void {
     const { scope, local, remote } = this.link;
     if (scope.signal.aborted) return;
-    this.unsubscribe ??= remote.watchChanges(scope.uid, local.cursor, CHANGES_PER_PAGE, {
-      next: (page) => this.read(page),
+    this.stop ??= remote.watchChanges(scope.uid, local.cursor, WATCHED_PAGE_SIZE, {
+      next: (page) => this.takeWatched(page),
       error: () => this.events.failed(),
     });
   }
 
   close(): void {
     clearTimeout(this.settleTimer);
-    this.unsubscribe?.();
-    this.unsubscribe = null;
+    this.stop?.();
+    this.stop = null;
   }
 
-  private read(page: ChangePage<Item>): void {
+  private takeWatched(page: ChangePage<Item>): void {
+    if (!this.take(page.versions)) return;
+    this.passWhenSettled(page);
+    if (page.full) return;
+    this.link.local.finishReading();
+    this.events.caughtUp();
+  }
+
+  private take(versions: ChangePage<Item>['versions']): boolean {
     const { clock, local } = this.link;
     if (!clock.isTrusted() || local.isOutdated()) {
       this.close();
       this.events.interrupted();
-      return;
+      return false;
     }
-    local.receive(page.versions);
-    this.passWhenSettled(page);
-    if (page.full) return;
-    local.finishReading();
-    this.events.caughtUp();
+    local.receive(versions);
+    return true;
   }
 
   private passWhenSettled({ versions, full }: ChangePage<Item>): void {
@@ -65,9 +72,7 @@ export class ChangeFeed<Item extends ListItem> {
 
     const pass = (): void => {
       local.advanceTo(last);
-      if (!full && versions.length < LONGEST_WATCHED_PAGE) return;
-      this.close();
-      this.open();
+      if (full) void this.readBacklog(last);
     };
     const now = clock.now();
     const timeToSettle = ({ arrivedAt }: Cursor): number => arrivedAt / 1000 + SETTLE_MS - now;
@@ -75,5 +80,29 @@ export class ChangeFeed<Item extends ListItem> {
     if (lastSettled === last) return pass();
     if (lastSettled) local.advanceTo(lastSettled);
     this.settleTimer = setTimeout(pass, Math.min(timeToSettle(last), SETTLE_MS));
+  }
+
+  private async readBacklog(after: Cursor): Promise<void> {
+    const { scope, clock, local, remote } = this.link;
+    const size = this.backlogPageSize;
+    let abandoned = false;
+    this.close();
+    this.stop = () => (abandoned = true);
+    const versions = await remote
+      .readChanges(scope.uid, after, size, clock.now() - SETTLE_MS)
+      .catch(() => null);
+    if (abandoned) return;
+    // A weak signal may never carry a whole page in time, so pages start small again and grow back.
+    this.backlogPageSize = versions
+      ? Math.min(size + WATCHED_PAGE_SIZE, BACKLOG_PAGE_SIZE)
+      : WATCHED_PAGE_SIZE;
+    if (!versions) return this.events.failed();
+    if (!this.take(versions)) return;
+
+    const last = versions.at(-1) ?? after;
+    local.advanceTo(last);
+    if (versions.length === size) return this.readBacklog(last);
+    this.close();
+    this.open();
   }
 }

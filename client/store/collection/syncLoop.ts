@@ -1,11 +1,10 @@
-import { ChangeFeed } from './changeFeed';
+import { ChangeFeed, WATCHED_PAGE_SIZE } from './changeFeed';
 import type { Link } from './link';
 import type { LocalList } from './localList';
 import { sendQueue } from './sendQueue';
 import type { Device, ListItem } from './types';
 
 const RETRY_MS = { first: 1000, longest: 30_000 };
-const MOST_EDITS_WATCHED = 50;
 
 /** Decides when to talk to the server: read what changed, then send what waits, and back off when that fails. */
 export class SyncLoop<Item extends ListItem> {
@@ -75,8 +74,8 @@ export class SyncLoop<Item extends ListItem> {
       local.startReload();
     }
     if (this.caughtUp) {
-      // A watched page is reported again for every batch. Reading an import back afterwards costs far less.
-      if (this.list.state.getState().sending > MOST_EDITS_WATCHED) this.feed.close();
+      // Reading an import back while it is being sent would slow the sending.
+      if (this.list.state.getState().sending > WATCHED_PAGE_SIZE) this.feed.close();
       await sendQueue(this.link);
       this.failures = 0;
       await this.list.save();

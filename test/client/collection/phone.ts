@@ -171,6 +171,7 @@ export class Phone {
   private reach<Item>(list: RemoteList<Item>): RemoteList<Item> {
     return {
       read: (id) => this.call(() => list.read(id)),
+      readChanges: (...args) => this.call(() => list.readChanges(...args)),
       write: (...args) => this.call(() => list.write(...args)),
       watchChanges: (uid, after, size, watcher) => {
         const timeLimit = setTimeout(() => watcher.error(unreachableError()), TIME_LIMIT);

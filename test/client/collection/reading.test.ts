@@ -50,7 +50,30 @@ describe('a device that has never heard from the server', () => {
     const counts = new Set<number>();
     phone.lists.entries.state.subscribe(({ items }) => counts.add(items.length));
     await settle();
-    expect([...counts]).toEqual([500, 1000, 1200]);
+    expect([...counts]).toEqual([25, 525, 1025, 1200]);
+  });
+
+  it('gets the whole list over a connection too weak for a whole page', async () => {
+    await fillServer(400);
+    const read = server.entries.readChanges.bind(server.entries);
+    jest
+      .spyOn(server.entries, 'readChanges')
+      .mockImplementation((...ask) => (ask[2] > 60 ? Promise.reject(new Error('too slow')) : read(...ask)));
+    const phone = await new Phone(server).startAndSync();
+    expect(phone.state.items).toHaveLength(400);
+  });
+
+  it('goes on from where it was when a download is cut short', async () => {
+    await fillServer(3000);
+    const phone = await new Phone(server).start();
+    await pass(130);
+    phone.connect('losesRequests');
+    await settle();
+    expect(phone.state).toMatchObject({ status: 'ready', complete: false, stalled: true });
+    phone.connect('online');
+    await phone.startAndSync();
+    expect(phone.state.items).toHaveLength(3000);
+    expect(server.entries.documentsRead).toBe(3000);
   });
 });
 

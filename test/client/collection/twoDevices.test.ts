@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { creature, DAY, MINUTE, pass, Phone, settle, startServer, stored, type Connection } from './phone';
+import { creatures, DAY, MINUTE, pass, Phone, settle, startServer, stored, type Connection } from './phone';
 
 /** Clocks are corrected to about half a second, so edits closer than this have no true order. */
 const LEAST_GAP = 1200;
@@ -50,8 +50,9 @@ it('two devices end equal to the server, which holds the last edit made to each 
           await pass(LEAST_GAP);
           const id = phone.state.items.at(-1 - (row % phone.state.items.length))?.id;
           if (action === 'add' || !id) {
-            await phone.actions.add([creature({ note })]);
-            lastNotes.set(phone.state.items[0]!.id, note);
+            const count = row === 0 ? 35 : 1;
+            await phone.actions.add(creatures(count, { note }));
+            for (const added of phone.state.items.slice(0, count)) lastNotes.set(added.id, note);
           } else if (action === 'edit') {
             await phone.actions.update([id], { note });
             lastNotes.set(id, note);
