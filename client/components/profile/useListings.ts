@@ -34,7 +34,6 @@ export function useListings(ownerId: string, typed: ListingFilter): Listings {
     data,
     error,
     isPending,
-    isFetching,
     isFetchingNextPage,
     isFetchNextPageError,
     hasNextPage,
@@ -53,6 +52,6 @@ export function useListings(ownerId: string, typed: ListingFilter): Listings {
     tooBroad: data?.pages[0]?.tooBroad,
     error,
     retry: () => void (isFetchNextPageError ? fetchNextPage() : refetch()),
-    loadMore: hasNextPage && !isFetching && !error ? () => void fetchNextPage() : undefined,
+    loadMore: hasNextPage && !isFetchingNextPage && !error ? () => void fetchNextPage() : undefined,
   };
 }

@@ -41,24 +41,18 @@ const FORMATS: Format[] = [
   },
 ];
 
-function FormatButton({ icon, title, subtitle, Content }: Format): ReactNode {
-  const [open, setOpen] = useState(false);
+function FormatButton({ format, onPress }: { format: Format; onPress: () => void }): ReactNode {
   return (
-    <View className="flex-1">
-      <Touchable
-        label={title}
-        onPress={() => setOpen(true)}
-        className="grow items-center justify-center gap-1 rounded-2xl border border-raised bg-field px-1 py-2.5"
-      >
-        <Icon name={icon} size={22} color={TONES.brand.hue} />
-        <Text variant="caption" tone="neutral" className="text-center font-semibold">
-          {title}
-        </Text>
-      </Touchable>
-      <Sheet visible={open} title={title} subtitle={subtitle} onClose={() => setOpen(false)}>
-        <Content />
-      </Sheet>
-    </View>
+    <Touchable
+      label={format.title}
+      onPress={onPress}
+      className="flex-1 items-center justify-center gap-1 rounded-2xl border border-raised bg-field px-1 py-2.5"
+    >
+      <Icon name={format.icon} size={22} color={TONES.brand.hue} />
+      <Text variant="caption" tone="neutral" className="text-center font-semibold">
+        {format.title}
+      </Text>
+    </Touchable>
   );
 }
 
@@ -72,6 +66,21 @@ export function ShareSheet({ visible, onClose, onOpenSettings }: Props): ReactNo
   const { trainerName, isPublic } = useTrainer();
   const { siteUrl, appLinkBase } = useServices().links;
   const link = profileLink(siteUrl, trainerName);
+  const [chosen, setChosen] = useState<Format | null>(null);
+
+  // A format takes the sheet over, and closing it leads back to the link.
+  if (chosen) {
+    return (
+      <Sheet
+        visible={visible}
+        title={chosen.title}
+        subtitle={chosen.subtitle}
+        onClose={() => setChosen(null)}
+      >
+        <chosen.Content />
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       visible={visible}
@@ -100,7 +109,7 @@ export function ShareSheet({ visible, onClose, onOpenSettings }: Props): ReactNo
       </Touchable>
       <View className="flex-row gap-2">
         {FORMATS.map((format) => (
-          <FormatButton key={format.title} {...format} />
+          <FormatButton key={format.title} format={format} onPress={() => setChosen(format)} />
         ))}
       </View>
       <ButtonRow>

@@ -18,7 +18,8 @@ export async function drawCard(db: Firestore, owner: Owner): Promise<Buffer> {
     readPage(reader, owner.id, { list: 'wishlist', text: '', shinyOnly: false }),
   ]);
   const card = <Card trainer={trainer} counts={counts} offers={offers} wishes={wishes.items} />;
-  const svg = await satori(card, { ...CARD_SIZE, fonts: FONTS });
+  // Satori takes any element with a type and props, but its types name only React's.
+  const svg = await satori(card as Parameters<typeof satori>[0], { ...CARD_SIZE, fonts: FONTS });
   // The text is outlines by now, so looking for system fonts would only cost time.
   return (await renderAsync(svg, { font: { loadSystemFonts: false } })).asPng();
 }
