@@ -85,32 +85,19 @@ export function findSpecies(text: string): Species[] {
   );
 }
 
-/** For filtering a list, where a loose match would be a wrong row: only the best kind of match there is. */
-export function speciesMatching(text: string): Species[] {
-  const query = phraseOf(text);
-  if (query.joined === '') return [...allSpecies()];
-  return (
-    byNumber(query, false) ??
-    orNull(byName(query, false)) ??
-    orNull(byName(query, true)) ??
-    rankSpecies((named) => typosFor(query, named), 0)
-  );
-}
-
 /** Every move that the text may mean, best first. No text gives them all, by name. */
 export function findMoves(text: string): Move[] {
   const query = phraseOf(text);
   return orNull(rankMoves((name) => fitOf(query, name))) ?? rankMoves((name) => typosOf(query, name));
 }
 
-/** For a box that takes a name, a number or a move. A loose match counts only when neither kind has a proper one. */
+/** For filtering by name, number or move. A loose match counts only when neither kind has a proper one. */
 export function meaningsOf(text: string): { species: Species[]; moves: Move[] } {
   const query = phraseOf(text);
   const moves = rankMoves((name) => fitOf(query, name));
   const species = byNumber(query, false) ?? orNull(byName(query, false));
   if (species || moves.length > 0) return { species: species ?? [], moves };
   const translated = orNull(byName(query, true));
-  return translated
-    ? { species: translated, moves }
-    : { species: speciesMatching(text), moves: findMoves(text) };
+  if (translated) return { species: translated, moves };
+  return { species: rankSpecies((named) => typosFor(query, named), 0), moves: findMoves(text) };
 }

@@ -58,10 +58,6 @@ export function formsOf(dex: number): readonly Species[] {
   return formsByDex.get(dex) ?? [];
 }
 
-export function isKnownSpecies(id: number): boolean {
-  return speciesByIds.has(id);
-}
-
 /** Other trainers may run a newer release, so an id that this catalog lacks gets a placeholder. */
 export function speciesById(id: number): Species {
   return (

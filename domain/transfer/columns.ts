@@ -60,7 +60,7 @@ export const HEADERS = {
 } as const;
 
 export type Column = keyof typeof HEADERS | Trait;
-export type Positions = Partial<Record<Column, number>>;
+type Positions = Partial<Record<Column, number>>;
 
 export interface Layout {
   source: FileSource;

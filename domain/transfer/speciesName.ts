@@ -47,7 +47,7 @@ export function formWords(text: string): string[] {
     .map((word) => SYNONYMS.get(word) ?? word);
 }
 
-export interface SplitName {
+interface SplitName {
   /** The creatures that go by the name: none when it is unknown, and two for a plain "Nidoran". */
   dexes: number[];
   /** The words around the name, such as "alolan" and "shadow". */

@@ -12,7 +12,7 @@ const HEADER_SEARCH_ROWS = 50;
 const MAX_COLUMNS = 200;
 const MAX_CELL_LENGTH = 300;
 
-export interface Table extends Layout {
+interface Table extends Layout {
   text: string;
   delimiter: string;
   header: string[];

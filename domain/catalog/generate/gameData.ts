@@ -30,7 +30,7 @@ export interface FormList {
 }
 
 /** `V0149_POKEMON_DRAGONITE` has the number 149 and the key `DRAGONITE`. */
-export interface Template<Data> {
+interface Template<Data> {
   number: number;
   key: string;
   data: Data;

@@ -1,8 +1,9 @@
 import { allMoves, allSpecies } from '@sparedex/domain/catalog';
-import { findMoves, findSpecies, meaningsOf, speciesMatching } from '@sparedex/domain/catalog/find';
+import { findMoves, findSpecies, meaningsOf } from '@sparedex/domain/catalog/find';
 import fc from 'fast-check';
 
 const names = (found: { name: string }[]) => found.map(({ name }) => name);
+const speciesMatching = (text: string) => meaningsOf(text).species;
 
 test.each([
   ['flabebe', 'Flabébé'],
