@@ -3,6 +3,7 @@ import { latestConversationsQuery, unreadConversationsQuery } from '@sparedex/do
 import { blockedTrainersQuery } from '@sparedex/domain/queries/safety';
 import { blocksQuery, listingQueries } from '@sparedex/domain/queries/search';
 import { listedQuery } from '@sparedex/domain/queries/showcase';
+import { DOCUMENT_ID } from '@sparedex/domain/queries/spec';
 import { changesQuery } from '@sparedex/domain/queries/sync';
 import { tradesQuery, turnsQuery } from '@sparedex/domain/queries/trades';
 import { NO_FILTERS } from '@sparedex/domain/search/filters';
@@ -165,6 +166,9 @@ describe('queries', () => {
   test.each([
     ["a city's entries", search('entries'), []],
     ["a city's wishes", search('wishlist'), []],
+    ["a trainer's names", { collection: 'names', where: [['ownerId', '==', 'owner']] }, []],
+    ['public profiles', { collection: 'profiles', where: [['isPublic', '==', true]] }, []],
+    ['profiles by id', { collection: 'profiles', where: [[DOCUMENT_ID, '==', 'owner']] }, []],
     ['the blocks against a trainer', blocksQuery('blockedId', 'blocked'), []],
     ...['entries', 'wishlist', 'blocks', 'negotiations', 'conversations'].map((name) => [
       `all ${name}`,

@@ -32,6 +32,7 @@ describe.each([
     ...shapeCases(profile('owner')),
     ...rangeCases('trainerLevel', TRAINER_LEVEL),
     ['a city that is not on the list', { cityId: 1 }, { cityId: CITY_IDS.London }],
+    ["an unknown city in a known one's document", { cityId: CITY_IDS.Portland + 1000 }],
     fieldCase('cityId', String(CITY_IDS.London), CITY_IDS.London),
     fieldCase('isPublic', 'no', false),
     ['a former name that it never had', { formerNames: ['another'] }],
@@ -72,6 +73,17 @@ describe('claiming a name', () => {
         { holder: { ownerId: 'owner' } },
       ],
     ],
+  );
+
+  // Each half of a sign-up guards itself, even where the other half is already there.
+  const [own, name] = [paths.profile('owner'), paths.name('owner')];
+  refusals(
+    ({ as }) => ({ as, given: { [own]: null }, ...change({ createdAt: serverTimestamp() }) }),
+    [['a profile made by someone else', { as: 'another' }]],
+  );
+  refusals(
+    ({ ownerId = 'owner' }) => ({ given: { [name]: null }, write: { [name]: { ownerId } } }),
+    [['a name that leads to someone else', { ownerId: 'another' }]],
   );
 
   test('of several trainers who claim a name at once, exactly one gets it', async () => {
