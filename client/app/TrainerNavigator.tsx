@@ -26,6 +26,7 @@ import { TradesScreen } from './screens/TradesScreen';
 import { WishEditorScreen } from './screens/WishEditorScreen';
 import { WishlistScreen } from './screens/WishlistScreen';
 import { CONTAINER_OPTIONS, Stack, StackScreen } from './stack';
+import type { LinkSource } from './useLinkSource';
 
 const Tabs = createBottomTabNavigator();
 
@@ -56,7 +57,7 @@ function TabStack({ tab }: { tab: Tab }): ReactNode {
   );
 }
 
-export function TrainerNavigator(): ReactNode {
+export function TrainerNavigator({ linkSource }: { linkSource: LinkSource }): ReactNode {
   const { appLinkBase } = useServices().links;
   const { pending } = useSignInStores();
   const { bottom } = useSafeAreaInsets();
@@ -68,7 +69,7 @@ export function TrainerNavigator(): ReactNode {
   return (
     <NavigationContainer
       {...CONTAINER_OPTIONS}
-      linking={trainerLinking(appLinkBase)}
+      linking={trainerLinking(appLinkBase, linkSource)}
       initialState={cameFrom ? profileInTabs(cameFrom) : undefined}
     >
       <BottomCoverContext value={tabBarHeight(bottom)}>

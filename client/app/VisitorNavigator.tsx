@@ -7,11 +7,12 @@ import { visitorLinking } from './linking';
 import { ProfileScreen } from './screens/ProfileScreen';
 import { SignInScreen } from './screens/SignInScreen';
 import { CONTAINER_OPTIONS, Stack, StackScreen } from './stack';
+import type { LinkSource } from './useLinkSource';
 
-export function VisitorNavigator(): ReactNode {
+export function VisitorNavigator({ linkSource }: { linkSource: LinkSource }): ReactNode {
   const { appLinkBase } = useServices().links;
   return (
-    <NavigationContainer {...CONTAINER_OPTIONS} linking={visitorLinking(appLinkBase)}>
+    <NavigationContainer {...CONTAINER_OPTIONS} linking={visitorLinking(appLinkBase, linkSource)}>
       <Stack>
         <StackScreen name="SignIn" component={SignInScreen} />
         <StackScreen name="Profile" component={ProfileScreen} />

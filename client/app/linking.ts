@@ -4,6 +4,8 @@ import * as Linking from 'expo-linking';
 
 import { TABS, type DetailRoutes, type Tab } from '@/constants/routes';
 
+import type { LinkSource } from './useLinkSource';
+
 type Options = LinkingOptions<ParamListBase>;
 type State = NonNullable<ReturnType<typeof getStateFromPath>>;
 
@@ -21,15 +23,6 @@ const DETAIL_PATHS: Record<keyof DetailRoutes, string> = {
   DeleteAccount: 'delete-account',
 };
 
-let launchLinkTaken = false;
-
-/** Signing in or out starts a new navigator, which must not follow the launch link again. */
-function takeLaunchLink(): string | null {
-  const url = launchLinkTaken ? null : Linking.getLinkingURL();
-  launchLinkTaken = true;
-  return url;
-}
-
 function inTab(tab: Tab, name: keyof DetailRoutes, params?: object): State {
   return { routes: [{ name: `${tab}Tab`, state: { index: 1, routes: [{ name: tab }, { name, params }] } }] };
 }
@@ -38,15 +31,15 @@ export function profileInTabs(name: string): State {
   return inTab('Search', 'Profile', { name });
 }
 
-export function trainerLinking(appLinkBase: string): Options {
+export function trainerLinking(appLinkBase: string, linkSource: LinkSource): Options {
   const screens = TABS.map((tab) => [
     `${tab}Tab`,
     { path: tab.toLowerCase(), initialRouteName: tab, screens: { [tab]: '', ...DETAIL_PATHS } },
   ]);
   return {
-    prefixes: [appLinkBase, Linking.createURL('')],
+    ...linkSource,
+    prefixes: [appLinkBase, Linking.createURL('/')],
     config: { screens: Object.fromEntries(screens) },
-    getInitialURL: takeLaunchLink,
     getStateFromPath(path, config) {
       const link = parseLink(path);
       if (link?.kind === 'profile') return profileInTabs(link.name);
@@ -57,11 +50,11 @@ export function trainerLinking(appLinkBase: string): Options {
   };
 }
 
-export function visitorLinking(appLinkBase: string): Options {
+export function visitorLinking(appLinkBase: string, linkSource: LinkSource): Options {
   return {
-    prefixes: [appLinkBase, Linking.createURL('')],
+    ...linkSource,
+    prefixes: [appLinkBase, Linking.createURL('/')],
     config: { initialRouteName: 'SignIn', screens: { SignIn: '', Profile: 'profile/:name' } },
-    getInitialURL: takeLaunchLink,
     getStateFromPath(path) {
       const link = parseLink(path);
       if (link?.kind !== 'profile') return undefined;

@@ -7,7 +7,7 @@ import { showToast } from '@/components/ui/toast';
 import { useSession, useSignInStores } from '@/context/app';
 
 /** Catches emailed sign-in links, at launch and while running, and returns the one that waits to be used. */
-export function useEmailedLink(): string | null {
+export function useEmailedLink(launchUrl: string | null): string | null {
   const { pending } = useSignInStores();
   const session = useSession();
   const link = useStore(pending, (state) => state.link);
@@ -19,10 +19,10 @@ export function useEmailedLink(): string | null {
       if (parsed?.kind === 'signIn')
         pending.setState({ link: parsed, inUse: false, profile: parsed.profile });
     }
-    receive(Linking.getLinkingURL());
+    receive(launchUrl);
     const subscription = Linking.addEventListener('url', ({ url }) => receive(url));
     return () => subscription.remove();
-  }, [pending]);
+  }, [launchUrl, pending]);
 
   useEffect(() => {
     if (email === null || !link) return;
