@@ -8,6 +8,10 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { tint } from './tint';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
+
+/** These report an outcome. The other tones are static information. */
+const ANNOUNCED_TONES: readonly Tone[] = ['error', 'warning', 'tradeable'];
 
 interface Props {
   message: string;
@@ -23,6 +27,7 @@ export function Notice({
   icon = 'information-outline',
   action,
 }: Props): ReactNode {
+  useAnnouncement(ANNOUNCED_TONES.includes(tone) ? message : undefined);
   return (
     <View
       className="min-h-11 flex-row items-center gap-2 rounded-2xl border px-3"

@@ -4,8 +4,10 @@ import { View } from 'react-native';
 
 import { Input, type InputProps } from './Input';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Text variant="detail" tone="error" role="alert" aria-live="polite" className="px-1">

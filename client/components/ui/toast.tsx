@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -31,7 +31,6 @@ export function ToastHost(): ReactNode {
 }
 
 export function showToast(message: string, kind: Kind = 'success'): void {
-  AccessibilityInfo.announceForAccessibility(message);
   // A sheet that closes with this action would take the toast with it.
   setTimeout(
     () => Toast.show({ type: kind, text1: message, visibilityTime: kind === 'success' ? 2500 : 5000 }),
