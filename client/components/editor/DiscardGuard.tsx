@@ -1,4 +1,10 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useState, type ReactNode, type RefObject } from 'react';
 import { useFormState } from 'react-hook-form';
 
@@ -7,11 +13,15 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 /** Asks before a back button or gesture throws a form's edits away, unless the editor is `done` with them. */
 export function DiscardGuard({ done }: { done: RefObject<boolean> }): ReactNode {
   const navigation = useNavigation();
+  const route = useRoute();
   const { isDirty } = useFormState();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  usePreventRemove(isDirty, ({ data }) =>
-    done.current ? navigation.dispatch(data.action) : setLeaving(data.action),
-  );
+  usePreventRemove(isDirty, ({ data }) => {
+    if (done.current) return navigation.dispatch(data.action);
+    // A phone shows only the focused screen's sheets.
+    if (!navigation.isFocused()) navigation.dispatch(StackActions.popTo(route.name, route.params));
+    setLeaving(data.action);
+  });
 
   if (!leaving) return null;
   return (
