@@ -10,9 +10,12 @@ export const WORDING = {
   deletedTrainer: 'Deleted trainer',
 } as const;
 
+/** Shared, because Hermes constructs a native formatter for every `toLocaleString` call. */
+const COUNT_FORMAT = new Intl.NumberFormat('en-US');
+
 /** "2,526" */
 export function formatCount(count: number): string {
-  return count.toLocaleString('en-US');
+  return COUNT_FORMAT.format(count);
 }
 
 /** "1 creature", "2,526 creatures" */

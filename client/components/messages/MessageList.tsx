@@ -58,6 +58,8 @@ export function MessageList({ thread, trainerName }: { thread: Thread; trainerNa
       ListFooterComponentStyle={{ marginTop: 'auto' }}
       contentContainerStyle={{ flexGrow: 1, paddingHorizontal: 16, paddingTop: 12 }}
       maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: 80 }}
+      // Android's default clipping disables text selection in the rows.
+      removeClippedSubviews={false}
       initialNumToRender={15}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
