@@ -1,9 +1,10 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { use, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomCoverContext, useBottomClearance } from './clearance';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -16,7 +17,6 @@ export interface ScreenProps {
   actions?: ReactNode;
   /** Scrolls its children, with gutters and gaps. Turn it off for a screen that holds a `List`. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
   /** Stays in view above the tab bar or the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -29,7 +29,6 @@ export function Screen({
   topRow,
   actions,
   scroll = true,
-  scrollRef,
   footer,
   children,
 }: ScreenProps): ReactNode {
@@ -64,18 +63,7 @@ export function Screen({
           </View>
         )}
         {scroll ? (
-          <ScrollView
-            ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{
-              flexGrow: 1,
-              gap: 12,
-              paddingHorizontal: 16,
-              paddingBottom: footer ? 12 : clearance,
-            }}
-          >
-            {children}
-          </ScrollView>
+          <FormScrollView paddingBottom={footer ? 12 : clearance}>{children}</FormScrollView>
         ) : (
           <BottomCoverContext value={footer ? 0 : cover}>
             <View className="flex-1">{children}</View>

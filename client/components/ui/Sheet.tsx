@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BottomCoverContext } from './clearance';
+import { BottomCoverContext, useKeyboardOpen } from './clearance';
+import { FocusedInputContext, FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
+import { SheetModal } from './SheetModal';
 import { Text } from './Text';
 import { ToastHost } from './toast';
 
@@ -34,22 +35,13 @@ export function Sheet({
   children,
 }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
-  const reducedMotion = useReducedMotion();
+  const bottomInset = useKeyboardOpen() ? 0 : bottom;
   return (
-    <Modal
-      visible={visible}
-      aria-label={title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={reducedMotion ? 'none' : 'fade'}
-      onRequestClose={onClose}
-      onDismiss={onDismiss}
-    >
+    <SheetModal visible={visible} label={title} onRequestClose={onClose} onDismiss={onDismiss}>
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/70">
         <View
           className="flex-1 justify-end px-2"
-          style={{ paddingTop: top + 24, paddingBottom: Math.max(bottom, 10) }}
+          style={{ paddingTop: top + 24, paddingBottom: Math.max(bottomInset, 10) }}
         >
           <View
             onAccessibilityEscape={onClose}
@@ -70,15 +62,12 @@ export function Sheet({
             </View>
             {tall ? (
               <BottomCoverContext value={0}>
-                <View className="flex-1">{children}</View>
+                <FocusedInputContext value={null}>
+                  <View className="flex-1">{children}</View>
+                </FocusedInputContext>
               </BottomCoverContext>
             ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={{ gap: 12, paddingHorizontal: 16, paddingBottom: 16 }}
-              >
-                {children}
-              </ScrollView>
+              <FormScrollView paddingBottom={16}>{children}</FormScrollView>
             )}
             {footer && <View className="gap-2 border-t border-raised px-4 py-3">{footer}</View>}
           </View>
@@ -86,6 +75,6 @@ export function Sheet({
         </View>
       </KeyboardAvoidingView>
       {visible && <ToastHost />}
-    </Modal>
+    </SheetModal>
   );
 }
