@@ -2,11 +2,12 @@ import './global.css';
 
 import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
+import { AppState } from 'react-native';
 
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
 import { AppContext, createApp } from '@/context/app';
-import { watchConnection } from '@/lib/connection';
+import { refreshConnection, watchConnection } from '@/lib/connection';
 import type { Services } from '@/lib/services';
 
 import { Root } from './Root';
@@ -16,6 +17,9 @@ import { SessionGate } from './SessionGate';
 export function startApp(services: Services): void {
   void SplashScreen.preventAutoHideAsync();
   watchConnection();
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') refreshConnection();
+  });
   const app = createApp(services);
   registerRootComponent(() => (
     <AppContext value={app}>

@@ -11,6 +11,11 @@ export function watchConnection(): void {
   NetInfo.addEventListener(({ isConnected }) => onlineManager.setOnline(isConnected !== false));
 }
 
+/** Reads the connection state again. iOS sends no network events to a suspended app. */
+export function refreshConnection(): void {
+  void NetInfo.refresh();
+}
+
 export function isOnline(): boolean {
   return onlineManager.isOnline();
 }
