@@ -1,17 +1,20 @@
-import { copyFile, readdir } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import { bundleFunctions } from './bundle';
+import { copySettings } from './settings';
 
-const SERVER = path.join(__dirname, '..');
-const DIST = path.join(SERVER, 'dist');
+const SOURCE_DIRECTORY = path.join(__dirname, '..');
+const OUTPUT_DIRECTORY = path.join(SOURCE_DIRECTORY, 'dist');
 
-async function build(): Promise<void> {
-  await (await bundleFunctions(DIST)).dispose();
-  const settings = (await readdir(SERVER)).filter(
-    (name) => name.startsWith('.env') && name !== '.env.example',
-  );
-  await Promise.all(settings.map((name) => copyFile(path.join(SERVER, name), path.join(DIST, name))));
+async function buildServer(): Promise<void> {
+  // The whole directory is deployed, so a `.env` file from an earlier build must not survive.
+  await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
+  await (await bundleFunctions(OUTPUT_DIRECTORY)).dispose();
+  await copySettings(SOURCE_DIRECTORY, OUTPUT_DIRECTORY);
 }
 
-void build();
+buildServer().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});

@@ -3,10 +3,10 @@ import path from 'node:path';
 
 import { context, type BuildContext } from 'esbuild';
 
-import { dependencies } from '../package.json';
+import { packages as lockedPackages } from '../../package-lock.json';
 
-/** Installed beside the bundle: the runtime looks for the first two, and the rest carry binary files. */
-const INSTALLED = [
+/** Installed at deployment instead of bundled: the runtime loads the first two, and the rest ship binary files. */
+const EXTERNAL_PACKAGES = [
   'firebase-admin',
   'firebase-functions',
   '@resvg/resvg-js',
@@ -14,25 +14,30 @@ const INSTALLED = [
   '@expo-google-fonts/poppins',
 ] as const;
 
-/** Builds the functions, with the domain, into a folder that deploys alone. Dispose of the result, or let it watch. */
-export async function bundleFunctions(folder: string): Promise<BuildContext> {
+/** Bundles the functions and the domain into a standalone package. The caller disposes of the context or watches. */
+export async function bundleFunctions(outputDirectory: string): Promise<BuildContext> {
   const manifest = {
     name: 'sparedex-functions',
     private: true,
     main: 'index.js',
     engines: { node: '22' },
-    dependencies: Object.fromEntries(INSTALLED.map((name) => [name, dependencies[name]])),
+    // The lockfile is not deployed, so a version range would install releases that no test has run against.
+    dependencies: Object.fromEntries(
+      EXTERNAL_PACKAGES.map((name) => [name, lockedPackages[`node_modules/${name}`].version]),
+    ),
   };
-  await mkdir(folder, { recursive: true });
-  await writeFile(path.join(folder, 'package.json'), JSON.stringify(manifest, null, 2));
+  await mkdir(outputDirectory, { recursive: true });
+  await writeFile(path.join(outputDirectory, 'package.json'), JSON.stringify(manifest, null, 2));
 
   const build = await context({
     entryPoints: [path.join(__dirname, '../index.ts')],
-    outfile: path.join(folder, manifest.main),
+    outfile: path.join(outputDirectory, manifest.main),
     bundle: true,
     platform: 'node',
     target: 'node20',
-    external: [...INSTALLED],
+    // ES modules can be tree-shaken. The CommonJS build of the icon set would add 3 MB to every cold start.
+    mainFields: ['module', 'main'],
+    external: [...EXTERNAL_PACKAGES],
   });
   await build.rebuild();
   return build;

@@ -9,6 +9,10 @@ if (!projectId) {
   process.exit(1);
 }
 
-void seedCatalog(getFirestore(initializeApp({ projectId }))).then((written) =>
-  console.log(written > 0 ? `Wrote ${written} catalog documents.` : 'The catalog is current.'),
+seedCatalog(getFirestore(initializeApp({ projectId }))).then(
+  (written) => console.log(written > 0 ? `Wrote ${written} catalog documents.` : 'The catalog is current.'),
+  (error: Error) => {
+    console.error(`Failed to seed project "${projectId}": ${error.message}`);
+    process.exit(1);
+  },
 );

@@ -1,7 +1,7 @@
 import { APP_LINK_BASE } from '@sparedex/domain/links';
 import compression from 'compression';
 import { getFirestore } from 'firebase-admin/firestore';
-import { onRequest } from 'firebase-functions/https';
+import { onRequest, type HttpsOptions } from 'firebase-functions/https';
 import { defineString } from 'firebase-functions/params';
 
 const siteUrl = defineString('SITE_URL', { description: 'The public https address of the site function.' });
@@ -12,8 +12,14 @@ const appLinkBase = defineString('APP_LINK_BASE', {
 
 const compress = compression();
 
-/** Anyone can call this, so few instances may run: a flood of requests slows the site, not the app. */
-export const site = onRequest({ maxInstances: 5, memory: '512MiB' }, async (request, response) => {
+const OPTIONS: HttpsOptions = {
+  // Anyone can call this, so few instances may run: a flood of requests slows the site, not the app.
+  maxInstances: 5,
+  // An instance serves up to 80 requests concurrently, and rendering that many cards exceeds 512 MiB.
+  memory: '1GiB',
+};
+
+export const site = onRequest(OPTIONS, async (request, response) => {
   const { answer } = await import('./answer');
   const { status, headers, body } = await answer(
     { db: getFirestore(), siteUrl: siteUrl.value(), appLinkBase: appLinkBase.value() },

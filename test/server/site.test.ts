@@ -69,6 +69,8 @@ describe('a profile page', () => {
 
   test.each([
     '/profile/MOSSY_1',
+    // A proxy in front of the function may keep the path prefix of SITE_URL.
+    '/site/profile/Mossy_1',
     '/Profile/mossy_1/',
     '/profile/Mossy%5C_1',
     '/profile/Mossy_1?utm_source=chat&list=x&after=%',

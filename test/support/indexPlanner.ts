@@ -33,7 +33,8 @@ function indexesFor(config, { collection, where, orderBy = [] }) {
 
 /**
  * An index fits if it starts with fields that the query fixes and ends with exactly the query's order. Several that
- * fit can be merged to cover all the fixed fields, unless the query has an inequality.
+ * fit can be merged to cover all the fixed fields, unless the query has an inequality. With an array
+ * condition, only composites count: Firestore's documentation warns that merging single-field indexes is slow there.
  */
 export function isServed(config, query) {
   const { where, orderBy = [] } = query;
@@ -52,7 +53,9 @@ export function isServed(config, query) {
     .filter((conditions) => conditions.every(Boolean));
 
   const coversAll = (conditions) => fixed.every((condition) => conditions.includes(condition));
-  return covers.some(coversAll) || (ranged.size === 0 && covers.length > 1 && coversAll(covers.flat()));
+  const hasArrayCondition = fixed.some(([, operator]) => operator.startsWith('array'));
+  const mergeable = covers.filter((conditions) => !hasArrayCondition || conditions.length > 1);
+  return covers.some(coversAll) || (ranged.size === 0 && mergeable.length > 1 && coversAll(mergeable.flat()));
 }
 
 /** A query may have 30 disjunctions, and 100 filters, orderings and parents once they are multiplied out. */
