@@ -1,8 +1,9 @@
 import { paths } from '@sparedex/domain/documents';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
+import { onDocumentCreated, onDocumentDeleted, onDocumentUpdated } from 'firebase-functions/firestore';
 
+import { BLOCK_PATH_PATTERN } from '../shared/blocks';
 import { serve } from '../shared/callable';
 import { UNTIL_DONE } from '../shared/untilDone';
 import { beginDeletion, finishDeletion } from './deletion';
@@ -21,4 +22,10 @@ export const spreadOnRename = onDocumentUpdated(
     if (data && data.before.get('trainerName') !== data.after.get('trainerName'))
       await spreadName(getFirestore(), data.after.id);
   },
+);
+
+/** Delivers a rename that `spreadName` withheld while the block existed. */
+export const spreadOnUnblock = onDocumentDeleted(
+  { document: BLOCK_PATH_PATTERN, ...UNTIL_DONE },
+  ({ data }) => data && spreadName(getFirestore(), data.get('blockerId')),
 );

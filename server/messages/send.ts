@@ -7,13 +7,13 @@ import { outgoingSchema, type Outgoing } from '@sparedex/domain/messages/schema'
 import type { Conversation } from '@sparedex/domain/messages/types';
 import { WORDING } from '@sparedex/domain/wording';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { GrpcStatus, type DocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
 import { readInput, type Call } from '../shared/callable';
 import { readContact, unreachable } from '../shared/contact';
+import { isWriteConflict } from '../shared/database';
 
-const OVERTAKEN: unknown[] = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ALREADY_EXISTS];
 const BACKOFF_STEP_MS = 100;
 /** Enough to lose to every message that the limit lets through. */
 const MAX_ATTEMPTS = MESSAGES_PER_MINUTE + 1;
@@ -66,7 +66,7 @@ export async function send(call: Call, data: unknown, clock: () => number = Date
     try {
       return await call.db.runTransaction((transaction) => deliver(call, outgoing, clock(), transaction));
     } catch (error) {
-      if (attempt === MAX_ATTEMPTS || !OVERTAKEN.includes((error as { code?: unknown }).code)) throw error;
+      if (attempt === MAX_ATTEMPTS || !isWriteConflict(error)) throw error;
       await pause(Math.random() * BACKOFF_STEP_MS * attempt);
     }
   }

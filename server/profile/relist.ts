@@ -1,12 +1,9 @@
 import { paths } from '@sparedex/domain/documents';
 import type { Profile } from '@sparedex/domain/profile/types';
 import { outdatedItemQueries } from '@sparedex/domain/queries/profile';
-import { GrpcStatus, type Firestore, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
-import { toQuery } from '../shared/database';
-
-/** Someone else edited or removed a document first. */
-const LOST_RACE: unknown[] = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND];
+import { toQuery, tryCommit } from '../shared/database';
 
 async function nextOutdated(db: Firestore, uid: string, profile: Profile): Promise<QueryDocumentSnapshot[]> {
   for (const list of ['wishlist', 'entries'] as const) {
@@ -40,8 +37,6 @@ export async function relistTrainer(db: Firestore, uid: string): Promise<void> {
         { lastUpdateTime: updateTime },
       );
     }
-    await batch.commit().catch((error: { code?: unknown }) => {
-      if (!LOST_RACE.includes(error.code)) throw error;
-    });
+    await tryCommit(batch);
   }
 }

@@ -5,6 +5,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
 import type { Call } from '../shared/callable';
+import { tryCommit } from '../shared/database';
 
 const CIPHER = 'aes-256-gcm';
 const KEY_BYTES = 32;
@@ -15,17 +16,19 @@ const PADDED_LENGTH = 128;
 
 const keys = new WeakMap<Firestore, Buffer>();
 
-/** The first search makes the key, in a document that no client can read, so a deployment has no secret to set. */
-async function keyOf(db: Firestore): Promise<Buffer> {
-  const key =
-    keys.get(db) ??
-    (await db.runTransaction(async (transaction) => {
-      const stored = await transaction.get(db.doc('meta/searchKey'));
-      if (stored.exists) return stored.get('key') as Buffer;
-      const made = randomBytes(KEY_BYTES);
-      transaction.create(stored.ref, { key: made });
-      return made;
-    }));
+/**
+ * The first search creates the key, in a document that no client can read, so a deployment has no secret to set.
+ * It uses no transaction, because concurrent first searches would deadlock on the document's lock.
+ */
+async function loadKey(db: Firestore): Promise<Buffer> {
+  const stored = await db.doc('meta/searchKey').get();
+  if (stored.exists) return stored.get('key') as Buffer;
+  const key = randomBytes(KEY_BYTES);
+  return (await tryCommit(db.batch().create(stored.ref, { key }))) ? key : loadKey(db);
+}
+
+async function getKey(db: Firestore): Promise<Buffer> {
+  const key = keys.get(db) ?? (await loadKey(db));
   keys.set(db, key);
   return key;
 }
@@ -33,13 +36,13 @@ async function keyOf(db: Firestore): Promise<Buffer> {
 /** A scan may pause on a row that the caller must not see, so its position travels encrypted. */
 export async function sealCursor({ db, uid }: Call, position: ListingPosition): Promise<string> {
   const nonce = randomBytes(NONCE_BYTES);
-  const cipher = createCipheriv(CIPHER, await keyOf(db), nonce).setAAD(Buffer.from(uid));
+  const cipher = createCipheriv(CIPHER, await getKey(db), nonce).setAAD(Buffer.from(uid));
   const sealed = [cipher.update(JSON.stringify(position).padEnd(PADDED_LENGTH)), cipher.final()];
   return Buffer.concat([nonce, ...sealed, cipher.getAuthTag()]).toString('base64url');
 }
 
 export async function openCursor({ db, uid }: Call, cursor: string): Promise<ListingPosition> {
-  const key = await keyOf(db);
+  const key = await getKey(db);
   const bytes = Buffer.from(cursor, 'base64url');
   try {
     const decipher = createDecipheriv(CIPHER, key, bytes.subarray(0, NONCE_BYTES), {

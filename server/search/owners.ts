@@ -1,28 +1,24 @@
 import { paths } from '@sparedex/domain/documents';
 import type { Profile } from '@sparedex/domain/profile/types';
-import { blocksQuery } from '@sparedex/domain/queries/search';
 
+import { readBlockedIds, readBlockerIds } from '../shared/blocks';
 import type { Call } from '../shared/callable';
 import { noProfile } from '../shared/contact';
-import { toQuery } from '../shared/database';
 
 /** The names of those of the trainers whom the caller may find. It reads each profile once. */
 export type NameFinder = (ownerIds: string[]) => Promise<ReadonlyMap<string, string>>;
 
 /** Rows carry only a hint of their owner's city and visibility, which lags. Blocks and live profiles decide. */
 export async function openNameFinder({ db, uid }: Call, cityId: number): Promise<NameFinder> {
-  const [caller, made, received] = await Promise.all([
+  const [caller, blockedIds, blockerIds] = await Promise.all([
     db.doc(paths.profile(uid)).get(),
-    toQuery(db, blocksQuery('blockerId', uid)).get(),
-    toQuery(db, blocksQuery('blockedId', uid)).get(),
+    readBlockedIds(db, uid),
+    readBlockerIds(db, uid),
   ]);
   if (!caller.exists) throw noProfile();
 
   const names = new Map<string, string>();
-  const decided = new Set<string>([
-    ...made.docs.map((block) => block.get('blockedId')),
-    ...received.docs.map((block) => block.get('blockerId')),
-  ]);
+  const decided = new Set([...blockedIds, ...blockerIds]);
 
   return async (ownerIds) => {
     const unread = [...new Set(ownerIds)].filter((id) => !decided.has(id));

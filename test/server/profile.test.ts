@@ -3,6 +3,7 @@ import { Timestamp, WriteBatch, type Firestore } from 'firebase-admin/firestore'
 import { relistTrainer } from '../../server/profile/relist';
 import { countServerReads } from '../support/serverReads';
 import { freshDatabase } from '../support/stack';
+import { interceptCommit } from './interceptCommit';
 
 const [TOKYO, BERLIN, PORTLAND] = [1850147, 2950159, 5746545];
 const times = { editedAt: 1000, updatedAt: Timestamp.fromMillis(2000) };
@@ -29,17 +30,6 @@ async function store(count: number, list = 'entries') {
     for (let id = first; id < Math.min(count, first + 500); id++) batch.set(db.doc(`${list}/${id}`), item);
     await batch.commit();
   }
-}
-
-/** Runs `interruption` after a rewrite has read its documents and before it writes them. */
-function beforeCommit(interruption: () => Promise<unknown>, { skipping = 0 } = {}) {
-  const { commit } = WriteBatch.prototype;
-  const spy = jest.spyOn(WriteBatch.prototype, 'commit').mockImplementation(async function (
-    this: WriteBatch,
-  ) {
-    if (spy.mock.calls.length === skipping + 1) await interruption();
-    return commit.call(this);
-  });
 }
 
 test.each([
@@ -88,7 +78,7 @@ test('deliveries at the same time all finish', async () => {
 
 test('a run that fails is retried from where it stopped', async () => {
   await Promise.all([store(500), setProfile(TOKYO)]);
-  beforeCommit(() => Promise.reject(new Error('unavailable')), { skipping: 1 });
+  interceptCommit(2, () => Promise.reject(new Error('unavailable')));
   await expect(relistTrainer(db, 'ash')).rejects.toThrow('unavailable');
   expect(await countIn(TOKYO)).toBe(400);
 
@@ -101,14 +91,14 @@ test.each([
   ['back again', BERLIN],
 ])('a run overtaken by a move %s leaves the newer city', async (_, cityId) => {
   await Promise.all([store(3), setProfile(TOKYO)]);
-  beforeCommit(() => setProfile(cityId).then(() => relistTrainer(db, 'ash')));
+  interceptCommit(1, () => setProfile(cityId).then(() => relistTrainer(db, 'ash')));
   await relistTrainer(db, 'ash');
   expect(await countIn(cityId)).toBe(3);
 });
 
 test('an entry deleted during a run stays a bare tombstone', async () => {
   await Promise.all([store(3), setProfile(TOKYO)]);
-  beforeCommit(() => db.doc('entries/1').set(tombstone));
+  interceptCommit(1, () => db.doc('entries/1').set(tombstone));
   await relistTrainer(db, 'ash');
   expect(await read('entries/1')).toEqual(tombstone);
   expect(await countIn(TOKYO)).toBe(2);
@@ -116,7 +106,7 @@ test('an entry deleted during a run stays a bare tombstone', async () => {
 
 test('an account deleted during a run is not written back', async () => {
   await Promise.all([store(1), setProfile(TOKYO)]);
-  beforeCommit(() => db.batch().delete(db.doc('profiles/ash')).delete(db.doc('entries/0')).commit());
+  interceptCommit(1, () => db.batch().delete(db.doc('profiles/ash')).delete(db.doc('entries/0')).commit());
   await relistTrainer(db, 'ash');
   expect(await read('entries/0')).toBeUndefined();
 });

@@ -5,7 +5,9 @@ import { NO_FILTERS } from '@sparedex/domain/search/filters';
 
 import { addEntries, addWishes, CITY_IDS, entryOf, makeProfile } from '../../dev/demo/arrange';
 import { search as searchFunction } from '../../server/search';
+import { openCursor, sealCursor } from '../../server/search/cursor';
 import { ROWS_PER_CALL, searchPage } from '../../server/search/scan';
+import { block, callOf } from '../support/chat';
 import { countServerReads } from '../support/serverReads';
 import { freshDatabase } from '../support/stack';
 
@@ -22,8 +24,6 @@ afterEach(() => db.terminate());
 const times = (count, fields = {}) => Array(count).fill(fields);
 const range = (from, to) => ({ from, to });
 const idsOf = ({ results }) => results.map(({ item }) => item.id);
-const block = (blocker, blocked) =>
-  db.doc(paths.block(blocker.id, blocked.id)).set({ blockerId: blocker.id, blockedId: blocked.id });
 
 const search = (filters = {}, rest = {}, caller = me) =>
   searchPage(
@@ -117,8 +117,8 @@ describe.each([
     ['has just gone private', () => profile().update({ isPublic: false })],
     ['has just moved', () => profile().update({ cityId: CITY_IDS.Tokyo })],
     ['is being deleted', () => profile().delete()],
-    ['blocks the searcher', () => block(owner, me)],
-    ['is blocked by the searcher', () => block(me, owner)],
+    ['blocks the searcher', () => block(db, owner, me)],
+    ['is blocked by the searcher', () => block(db, me, owner)],
   ])('a trainer who %s', async (_, hide) => {
     await add(db, owner, [{}]);
     const others = await add(db, await makeProfile(db), [{}]);
@@ -168,7 +168,7 @@ describe('paging', () => {
   test('a call stops at its share of hidden rows, with a cursor that names none and leads on', async () => {
     const wanted = await addEntries(db, await makeProfile(db), [{ createdAt: 1 }]);
     const hidden = await addEntries(db, owner, times(ROWS_PER_CALL + 50));
-    await block(owner, me);
+    await block(db, owner, me);
 
     const [first, ...rest] = await allPages();
     expect(first.results).toEqual([]);
@@ -188,12 +188,21 @@ describe('paging', () => {
     });
   });
 
+  test('concurrent first searches agree on one cursor key', async () => {
+    const call = callOf(db, me);
+    const positions = Array.from({ length: 80 }, (_, createdAt) => [createdAt, owner.id, 'entry']);
+    const cursors = await Promise.all(positions.map((position) => sealCursor(call, position)));
+    expect(await Promise.all(cursors.map((cursor) => openCursor(call, cursor)))).toEqual(positions);
+  });
+
   test('a page by city and species reads at most 50 documents, with 20 owners and 3 blocked among them', async () => {
     const owners = await Promise.all(times(30).map(() => makeProfile(db)));
     await Promise.all(
       owners.map((each, index) => addEntries(db, each, [{ createdAt: 100 - index }, { speciesId: VULPIX }])),
     );
-    await Promise.all(owners.slice(0, 3).map((each) => block(me, each)));
+    await Promise.all(owners.slice(0, 3).map((each) => block(db, me, each)));
+    // An instance reads the cursor key once, on its first search.
+    await search();
     const reads = await countServerReads(async () => {
       expect(idsOf(await search({ speciesId: DRAGONITE }))).toHaveLength(PAGE_SIZE);
     });

@@ -1,27 +1,16 @@
 import { paths } from '@sparedex/domain/documents';
 import { WORDING } from '@sparedex/domain/wording';
-import { WriteBatch } from 'firebase-admin/firestore';
 
-import { addEntries, addWishes } from '../../../dev/demo/arrange';
+import { addEntries, addWishes, makeProfile } from '../../../dev/demo/arrange';
 import { beginDeletion, finishDeletion } from '../../../server/account/deletion';
 import { spreadName } from '../../../server/account/names';
 import { block, callOf, changeProfile, say } from '../../support/chat';
 import { appProject } from '../../support/stack';
+import { interceptCommit } from '../interceptCommit';
 import { inTown } from '../trades/town';
 import { bodiesOf, chatSeenBy, everyDocument, expectNoWrite, expectRefused } from './inspect';
 
 const { auth } = appProject();
-const { commit } = WriteBatch.prototype;
-afterEach(() => jest.restoreAllMocks());
-
-/** Runs `interruption` just before the batch of that number, counted from 1, is committed. */
-function beforeCommit(number, interruption) {
-  let commits = 0;
-  jest.spyOn(WriteBatch.prototype, 'commit').mockImplementation(async function () {
-    if (++commits === number) await interruption();
-    return commit.call(this);
-  });
-}
 
 describe('a rename', () => {
   const namesShownTo = async ({ db, ann, bob }, trade) => [
@@ -50,11 +39,61 @@ describe('a rename', () => {
       const { db, ann, bob } = town;
       const [trade] = await Promise.all([town.propose(ann, bob), say(db, ann, bob)]);
       await changeProfile(db, ann, { trainerName: 'Anna' });
-      beforeCommit(1, () => overtake(town).then(() => spreadName(db, ann.id)));
+      interceptCommit(1, () => overtake(town).then(() => spreadName(db, ann.id)));
       await spreadName(db, ann.id);
       expect(await namesShownTo(town, trade)).toEqual([name, name]);
     }),
   );
+
+  describe('after a block', () => {
+    async function blockAndRename({ db, ann, bob, eve, propose }) {
+      const [trade] = await Promise.all([propose(ann, bob), say(db, bob, ann), say(db, eve, ann)]);
+      await block(db, ann, bob);
+      await changeProfile(db, ann, { trainerName: 'Anna' });
+      await spreadName(db, ann.id);
+      return trade;
+    }
+
+    test(
+      'is hidden from the blocked trainer only',
+      inTown(async (town) => {
+        const trade = await blockAndRename(town);
+        expect(await namesShownTo(town, trade)).toEqual(['Ann', 'Ann']);
+        expect((await chatSeenBy(town.db, town.eve, town.ann)).trainerName).toBe('Anna');
+      }),
+    );
+
+    test(
+      'still shows the blocked trainer that the account was deleted',
+      inTown(async (town) => {
+        const trade = await blockAndRename(town);
+        await beginDeletion(callOf(town.db, town.ann));
+        await finishDeletion(town.db, auth, town.ann.id);
+        expect(await namesShownTo(town, trade)).toEqual([WORDING.deletedTrainer, WORDING.deletedTrainer]);
+      }),
+    );
+
+    test('is delivered by the running trigger when the block is deleted', async () => {
+      const { db } = appProject();
+      const [blocker, blocked] = await Promise.all([makeProfile(db), makeProfile(db)]);
+      const conversation = db.doc(paths.conversation(blocker.id, blocked.id));
+      await say(db, blocked, blocker);
+      await block(db, blocker, blocked);
+      await conversation.set({ names: { [blocker.id]: 'OldName' } }, { merge: true });
+
+      await db.doc(paths.block(blocker.id, blocked.id)).delete();
+
+      const updatedName = await new Promise((resolve, reject) => {
+        const unsubscribe = conversation.onSnapshot((snapshot) => {
+          const name = snapshot.get('names')[blocker.id];
+          if (name === 'OldName') return;
+          unsubscribe();
+          resolve(name);
+        }, reject);
+      });
+      expect(updatedName).toBe(blocker.trainerName);
+    });
+  });
 });
 
 describe('deleting an account', () => {
@@ -129,6 +168,44 @@ describe('deleting an account', () => {
   );
 
   test(
+    'finishes when two deliveries of the trigger run concurrently',
+    inTown(async (town) => {
+      const { db, ann } = town;
+      const expectGone = await settleIn(town, 20);
+      await beginDeletion(callOf(db, ann));
+      await Promise.all([finishDeletion(db, auth, ann.id), finishDeletion(db, auth, ann.id)]);
+      await expectGone();
+    }),
+  );
+
+  test(
+    'keeps the name when another trainer claims it between two deliveries',
+    inTown(async ({ db, ann, eve }) => {
+      const nameClaim = db.doc(paths.name('Ann'));
+      await beginDeletion(callOf(db, ann));
+      interceptCommit(1, async () => {
+        await finishDeletion(db, auth, ann.id);
+        await nameClaim.create({ ownerId: eve.id });
+      });
+      await finishDeletion(db, auth, ann.id);
+      expect((await nameClaim.get()).data()).toEqual({ ownerId: eve.id });
+    }),
+  );
+
+  test(
+    'fails while Firebase Authentication is unavailable, and finishes on the retry',
+    inTown(async (town) => {
+      const { db, ann } = town;
+      const expectGone = await settleIn(town, 0);
+      await beginDeletion(callOf(db, ann));
+      jest.spyOn(auth, 'deleteUser').mockRejectedValueOnce(new Error('unavailable'));
+      await expect(finishDeletion(db, auth, ann.id)).rejects.toThrow('unavailable');
+      await finishDeletion(db, auth, ann.id);
+      await expectGone();
+    }),
+  );
+
+  test(
     'finishes though it is cut short again and again, each time a little later',
     inTown(async (town) => {
       const { db, ann } = town;
@@ -139,7 +216,7 @@ describe('deleting an account', () => {
 
       let runs = 0;
       while (!(await isFinished())) {
-        beforeCommit(++runs, () => Promise.reject(new Error('cut short')));
+        interceptCommit(++runs, () => Promise.reject(new Error('cut short')));
         await finishDeletion(db, auth, ann.id).catch(({ message }) => expect(message).toBe('cut short'));
       }
       expect(runs).toBeGreaterThan(3);

@@ -3,8 +3,9 @@ import { TOMBSTONE_DAYS } from '@sparedex/domain/limits';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { readItems, seedTrades } from '../../../dev/demo/trades';
+import { spreadName } from '../../../server/account/names';
 import { cancelOpenNegotiations } from '../../../server/trades/cancel';
-import { renameInNegotiations } from '../../../server/trades/names';
+import { changeProfile } from '../../support/chat';
 import { entryIdsOf, inTown, kindsOf, locksOf } from './town';
 
 test(
@@ -150,7 +151,8 @@ test(
       batch.set(db.doc(paths.negotiation(`${id}`)), { partyIds: own.partyIds, names: own.names });
     await batch.commit();
 
-    await renameInNegotiations(db, ann.id, 'Annie');
+    await changeProfile(db, ann, { trainerName: 'Annie' });
+    await spreadName(db, ann.id);
 
     const renamed = await db.collection('negotiations').where(`names.${ann.id}`, '==', 'Annie').count().get();
     expect(renamed.data().count).toBe(421);
@@ -159,7 +161,7 @@ test(
       names: { [ann.id]: 'Annie', [bob.id]: 'Bob' },
     });
     expect(Object.values((await theirs.read()).names).sort()).toEqual(['Bob', 'Eve']);
-    await expectNoWrite(() => renameInNegotiations(db, ann.id, 'Annie'));
+    await expectNoWrite(() => spreadName(db, ann.id));
   }),
 );
 
