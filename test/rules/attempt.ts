@@ -9,7 +9,8 @@ import { connectAdmin } from '../../dev/stack/admin';
 import { addresses, freshProjectId } from '../support/stack';
 import { WORLD } from './world';
 
-jest.mock('@react-native-community/netinfo', () => ({}));
+// `toQuery` does not use this module, which imports React Native.
+jest.mock('@/lib/firebase/request', () => ({}));
 setLogLevel('silent');
 
 export const ALLOWED = 'allowed';
