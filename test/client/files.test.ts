@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { chooseFile, shareFile } from '@/lib/device/files';
 
@@ -7,6 +8,7 @@ const mockDisk = new Map();
 const mockReads: string[] = [];
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
@@ -37,6 +39,16 @@ test("on a phone, a chosen file's size is known before it is read", async () => 
   const chosen = await chooseFile();
   expect([chosen?.size, mockReads]).toEqual([3, []]);
   expect(await chosen?.read()).toEqual(Uint8Array.of(1, 2, 3));
+});
+
+test.each([
+  ['ios', true],
+  ['android', false],
+])('on %s, copyToCacheDirectory is %s', async (platform, copyToCacheDirectory) => {
+  Object.assign(Platform, { OS: platform });
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
+  await chooseFile();
+  expect(getDocumentAsync).toHaveBeenLastCalledWith({ copyToCacheDirectory });
 });
 
 test('backing out of the picker chooses nothing', async () => {

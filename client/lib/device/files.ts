@@ -1,12 +1,15 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { ChosenFile, FileToShare } from './fileTypes';
 
 /** Null if the trainer backs out. Any type is offered, because apps label CSV files in many ways. */
 export async function chooseFile(): Promise<ChosenFile | null> {
-  const [asset] = (await getDocumentAsync()).assets ?? [];
+  // Android reads the content URI in place: Expo Go may not read the picker's copy, and nothing would delete it.
+  const copyToCacheDirectory = Platform.OS === 'ios';
+  const [asset] = (await getDocumentAsync({ copyToCacheDirectory })).assets ?? [];
   if (!asset) return null;
   const file = new File(asset.uri);
   return { size: file.size, read: () => file.bytes() };
