@@ -23,6 +23,8 @@ const config: ExpoConfig = {
   android: {
     package: 'app.sparedex',
     adaptiveIcon: { foregroundImage: own('assets/adaptive-icon.png'), backgroundColor: PALETTE.page },
+    // A backup would copy the sign-in token, saved messages and queued edits off the device.
+    allowBackup: false,
     // Removed from the manifest even if a library should ask for them.
     blockedPermissions: [
       'ACCESS_COARSE_LOCATION',
@@ -31,6 +33,8 @@ const config: ExpoConfig = {
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
+      'VIBRATE',
+      'ACCESS_WIFI_STATE',
     ].map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: '../client/assets/icon.png', themeColor: PALETTE.page },

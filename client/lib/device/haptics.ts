@@ -1,6 +1,10 @@
-import { selectionAsync } from 'expo-haptics';
+import { AndroidHaptics, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
+import { Platform } from 'react-native';
 
 /** A light tap under the finger, on devices that have one. */
 export function tick(): void {
-  selectionAsync().catch(() => undefined);
+  // On Android, `selectionAsync` needs the VIBRATE permission and ignores the system's touch feedback setting.
+  const feedback =
+    Platform.OS === 'android' ? performAndroidHapticsAsync(AndroidHaptics.Clock_Tick) : selectionAsync();
+  feedback.catch(() => undefined);
 }
