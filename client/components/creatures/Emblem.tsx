@@ -13,14 +13,15 @@ interface Props {
   speciesId: number;
   shiny?: boolean;
   size?: number;
+  className?: string;
 }
 
 /** Stands in for the game's artwork. A shiny has a gold ring and a spark. */
-export function Emblem({ speciesId, shiny, size = 54 }: Props): ReactNode {
+export function Emblem({ speciesId, shiny, size = 54, className }: Props): ReactNode {
   const { glyph, colors } = emblemOf(speciesById(speciesId).types);
   const borderRadius = size * 0.3;
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
+    <View aria-hidden className={className} style={{ width: size, height: size }}>
       <LinearGradient
         colors={colors}
         start={TOP_LEFT}

@@ -22,7 +22,7 @@ function Frame({ speciesId, shiny, power, moveIds, children }: FrameProps): Reac
   const { name, dex } = speciesById(speciesId);
   return (
     <View className="shrink grow flex-row items-center gap-3">
-      <Emblem speciesId={speciesId} shiny={shiny} />
+      <Emblem speciesId={speciesId} shiny={shiny} className="my-1 self-start" />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-1.5">
           <Text variant="heading" className="shrink">

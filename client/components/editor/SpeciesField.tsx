@@ -24,15 +24,15 @@ function Chosen({ species, shiny }: { species: Species; shiny: boolean }): React
       <Emblem speciesId={species.id} shiny={shiny} />
       <View className="flex-1 gap-1">
         <Text variant="figure">{species.name}</Text>
-        <View className="flex-row flex-wrap gap-1.5">
+        <View className="flex-row flex-wrap items-center gap-1.5">
           {species.types.map((type) => (
             <Badge key={type} label={typeLabel(type)} hue={TYPE_LOOK[type].color} />
           ))}
+          <Text variant="label" tone="brand" className="ml-auto">
+            Change
+          </Text>
         </View>
       </View>
-      <Text variant="label" tone="brand" maxFontSizeMultiplier={1.2}>
-        Change
-      </Text>
     </>
   );
 }

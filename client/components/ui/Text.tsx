@@ -21,7 +21,7 @@ interface Props extends TextProps {
 export function Text({ variant = 'body', tone, className = '', style, ...rest }: Props): ReactNode {
   return (
     <NativeText
-      className={`${VARIANTS[variant]} ${className}`}
+      className={`min-w-0 ${VARIANTS[variant]} ${className}`}
       style={[tone && { color: TONES[tone].pale }, style]}
       maxFontSizeMultiplier={2}
       {...rest}

@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 const CONTROLS =
   'a, button, input, textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab], [role=link]';
 
-/** Fails on a serious axe violation, a control under 44 points, or a page that scrolls sideways. */
+/** Fails on a serious axe violation, a control under 44 points, or content wider than the viewport. */
 export async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
@@ -20,6 +20,14 @@ export async function expectAccessible(page) {
       .map((control) => control.getAttribute('aria-label') ?? control.textContent),
   );
   expect(small, 'controls under 44 points').toEqual([]);
+
+  const overflowingTexts = await page.locator('[dir=auto]').evaluateAll((texts) =>
+    texts
+      .filter((text) => text.checkVisibility({ visibilityProperty: true }))
+      .filter((text) => text.getBoundingClientRect().right > window.innerWidth)
+      .map((text) => text.textContent),
+  );
+  expect(overflowingTexts, 'texts past the right edge').toEqual([]);
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBeLessThanOrEqual(
     page.viewportSize().width,
   );
