@@ -1,39 +1,17 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
+import { format } from 'node:util';
 
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 
 import { SessionGate } from '@/app/SessionGate';
 import { AppContext, createApp } from '@/context/app';
 
-import { entryOf } from '../../../dev/demo/fields';
-import { MemoryLists } from '../../support/memoryLists';
-import { MemoryStorage } from '../../support/memoryStorage';
+import { createMockServices } from './services';
 
-const city = { id: 5746545, name: 'Portland', region: 'Oregon', country: 'United States', countryCode: 'US' };
-const trainerOf = (id, trainerName) => ({
-  id,
-  trainerName,
-  city,
-  cityId: city.id,
-  trainerLevel: 40,
-  isPublic: true,
-  formerNames: [],
-});
-
-export const ME = trainerOf('me', 'MossyTrail');
-export const OTHER = trainerOf('other', 'DrizzleDex');
-
-export const storedEntry = (id, fields = {}) => ({
-  id,
-  createdAt: 1,
-  lockedInNegotiationId: null,
-  ...entryOf(fields),
-});
-
-const phoneStyles = execFileSync(
+const NATIVE_CSS = execFileSync(
   process.execPath,
   [require.resolve('tailwindcss/lib/cli.js'), '--input=app/global.css'],
   {
@@ -44,82 +22,65 @@ const phoneStyles = execFileSync(
   },
 );
 
-/** A watch that answers once with this value. */
-const answering =
-  (value) =>
-  (...args) => {
-    void Promise.resolve().then(() => args.at(-1).next(value));
-    return () => undefined;
-  };
+/** Outlasts a screen transition and an input's delayed focus. */
+const SETTLE_TIME_MS = 1500;
+const SETTLE_STEP_MS = 250;
 
-function standIns(signedIn, profile) {
-  const account = { uid: ME.id, email: 'me@example.com' };
-  const lists = new MemoryLists();
-  let onAccount, onProfile;
-  return {
-    storage: new MemoryStorage(),
-    links: { siteUrl: 'https://sparedex.example', appLinkBase: 'sparedex://' },
-    lists,
-    auth: {
-      watch: (listener) => (onAccount = listener)(signedIn ? account : null),
-      signIn: jest.fn(async () => onAccount(account)),
-      signInWithLink: jest.fn(async () => onAccount(account)),
-      signOut: async () => onAccount(null),
-    },
-    profiles: {
-      watchOwn: (_uid, watcher) => answering(profile)((onProfile = watcher)),
-      city: async () => city,
-      byName: async (name) =>
-        [ME, OTHER].find(({ trainerName }) => trainerName.toLowerCase() === name.toLowerCase()) ?? null,
-      byId: async () => OTHER,
-      create: jest.fn(async () => onProfile.next(ME)),
-    },
-    showcase: {
-      summary: async () => ({ forTrade: 1, shiny: 0, wanted: 0, updatedAt: null }),
-      page: async () => ({ items: [storedEntry('theirs', { speciesId: 94 })], next: null }),
-    },
-    search: { page: async () => ({ results: [], cursor: null }) },
-    trades: { watchList: answering([]), watchTurns: answering([]), watchOpenBetween: answering([]) },
-    messages: {
-      watchChats: answering([]),
-      watchUnreadChats: answering([]),
-      watchChat: answering(null),
-      watchMessages: answering([]),
-      send: jest.fn(async () => undefined),
-    },
-    safety: { watchBlocks: answering([]), hasBlocked: async () => false },
-  };
+let app;
+let consoleMessages;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+  setupAllComponents();
+  registerCSS(NATIVE_CSS, { inlineRem: 16 });
+  consoleMessages = [];
+  for (const level of ['error', 'warn'])
+    jest.spyOn(console, level).mockImplementation((...args) => consoleMessages.push(format(...args)));
+});
+
+afterEach(async () => {
+  await act(async () => app?.services.auth.signOut());
+  jest.clearAllTimers();
+  expect(consoleMessages).toEqual([]);
+});
+
+/** Runs `action`, then advances the fake clock in steps so that React renders between timers. */
+export async function runAndSettle(action = () => undefined) {
+  await act(async () => void action());
+  for (let elapsed = 0; elapsed < SETTLE_TIME_MS; elapsed += SETTLE_STEP_MS)
+    await act(() => jest.advanceTimersByTimeAsync(SETTLE_STEP_MS));
 }
 
-/** Starts the whole app on stand-in services, and returns them. */
-export function launch({ signedIn = true, profile = ME, entries = [] } = {}) {
-  setupAllComponents();
-  registerCSS(phoneStyles, { inlineRem: 16 });
-  const services = standIns(signedIn, profile);
-  services.lists.owners.set(ME.id, ME);
-  services.lists.entries.put(ME.id, entries);
-  Linking.addEventListener.mockClear();
+export async function mountRoot() {
   render(
-    <AppContext value={createApp(services)}>
+    <AppContext value={app}>
       <SessionGate />
     </AppContext>,
   );
-  return services;
+  await runAndSettle();
 }
 
-export const control = (name, role = 'button') => screen.findByRole(role, { name }, { timeout: 20_000 });
-export const title = (name) => control(name, 'heading');
-
-export async function press(name, role?) {
-  const target = await control(name, role);
-  await act(async () => fireEvent.press(target));
+/** Starts the whole app on mock services, and returns them. */
+export async function launchApp(options?) {
+  app = createApp(createMockServices(options));
+  await mountRoot();
+  return app.services;
 }
 
-export async function type(label, text) {
-  const input = await screen.findByLabelText(label, {}, { timeout: 20_000 });
-  await act(async () => fireEvent.changeText(input, text));
-}
+export const getControl = (name, role = 'button') => screen.getByRole(role, { name });
+export const queryHeading = (name) => screen.queryByRole('heading', { name });
+export const getVisibleModals = () =>
+  screen.UNSAFE_queryAllByType(Modal).filter(({ props }) => props.visible);
 
-/** Delivers a link to the running app, as the system does. */
-export const openLink = (url) =>
-  act(async () => Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({ url })));
+export const pressControl = (name, role?) => runAndSettle(() => fireEvent.press(getControl(name, role)));
+
+export const typeText = (label, text) =>
+  runAndSettle(() => fireEvent.changeText(screen.getByLabelText(label), text));
+
+export async function chooseMenuItem(menuName, itemName) {
+  await pressControl(menuName);
+  const [menu] = getVisibleModals();
+  await pressControl(new RegExp(`^${itemName}(:|$)`));
+  if (Platform.OS === 'ios') await runAndSettle(() => menu.props.onDismiss());
+}

@@ -13,12 +13,9 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
-
-jest.mock('expo-linking', () => ({
-  createURL: (path) => `sparedex://${path}`,
-  getLinkingURL: jest.fn(() => null),
-  addEventListener: (...listener) => jest.requireActual('react-native').Linking.addEventListener(...listener),
-}));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('expo-linking', () => jest.requireActual('./linkingMock'));
+jest.mock('@/lib/device/files', () => ({ chooseFile: jest.fn(), shareFile: jest.fn(async () => undefined) }));
 
 // There is no layout here, so lists are told how large they and their rows are.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
