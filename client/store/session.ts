@@ -1,4 +1,5 @@
 import type { Trainer } from '@sparedex/domain/profile/types';
+import { object, string } from 'yup';
 import { createStore, type StoreApi } from 'zustand';
 
 import { accountStorage, type KeyValueStore } from '@/lib/device/keyValueStore';
@@ -8,12 +9,17 @@ import type { Account } from '@/lib/services/auth';
 import type { AccountScope } from './accountScope';
 import { wipeAccount, wipeDeletedAccounts } from './deletion';
 import { followOwnProfile } from './ownProfile';
+import { createSavedStore } from './savedStore';
 
 export type Session =
   | { phase: 'starting' }
   | { phase: 'visitor' }
   | { phase: 'loadingProfile' | 'needsProfile'; account: Account }
   | { phase: 'trainer'; account: Account; trainer: Trainer; scope: AccountScope };
+
+const lastAccountSchema = object({
+  account: object({ uid: string().required(), email: string().defined() }).nullable().defined(),
+});
 
 /** Keeps work that outlives a sign-out, or an account's deletion, from writing its data back. */
 function untilAborted(storage: KeyValueStore, signal: AbortSignal): KeyValueStore {
@@ -55,13 +61,33 @@ export function createSession(services: Services): StoreApi<Session> {
     }
   }
 
-  services.auth.watch((account) => {
+  function switchAccount(account: Account | null): void {
+    const state = session.getState();
+    if ('account' in state && state.account.uid === account?.uid) return;
     current?.abort();
     current = new AbortController();
     if (account) return open(account, current.signal);
     enter({ phase: 'visitor' });
     // If this fails, the next start tries again.
     wipeDeletedAccounts(services.storage).catch(() => undefined);
+  }
+
+  // Firebase Auth reports a restored user only after a network request, which takes up to 60 seconds to time out
+  // on a stalled connection. The last account opens from the device in the meantime.
+  const lastAccount = createSavedStore<{ account: Account | null }>(services.storage, {
+    name: 'lastAccount',
+    version: 1,
+    schema: lastAccountSchema,
+    initial: { account: null },
+  });
+  void lastAccount.loaded.then(() => {
+    const { account } = lastAccount.getState();
+    if (account && session.getState().phase === 'starting') switchAccount(account);
+  });
+
+  services.auth.watch((account) => {
+    lastAccount.setState({ account });
+    switchAccount(account);
   });
   return session;
 }

@@ -10,6 +10,8 @@ const PROFILE = { trainerName: 'Ash', cityId: 1, trainerLevel: null, isPublic: t
 const SAVED_VERSION_1 =
   '{"state":{"trainer":{"trainerName":"Ash","cityId":1,"trainerLevel":null,"isPublic":true,"formerNames":[],"id":"a","city":{"id":1,"name":"Portland","region":"Oregon","country":"United States","countryCode":"US"}}},"version":1}';
 
+const LAST_ACCOUNT_VERSION_1 = '{"state":{"account":{"uid":"a","email":"a@example.com"}},"version":1}';
+
 const settle = () => new Promise(setImmediate);
 
 function start(saved = {}) {
@@ -28,6 +30,7 @@ function start(saved = {}) {
     storage,
     state: session.getState,
     signIn: (uid) => (report({ uid, email: `${uid}@example.com` }), settle()),
+    signOut: () => (report(null), settle()),
     answer: (uid, profile) => (watchers[uid].next(profile), settle()),
   };
 }
@@ -36,6 +39,41 @@ test('the saved profile opens before the server answers', async () => {
   const app = start({ 'account/a/profile': SAVED_VERSION_1 });
   await app.signIn('a');
   expect(app.state()).toMatchObject({ phase: 'trainer', trainer: { ...PROFILE, city: CITY } });
+});
+
+describe('before the auth service reports', () => {
+  async function restartSignedIn() {
+    const app = start({ lastAccount: LAST_ACCOUNT_VERSION_1, 'account/a/profile': SAVED_VERSION_1 });
+    await settle();
+    return app;
+  }
+
+  test('the last account opens from the device', async () => {
+    const app = await restartSignedIn();
+    expect(app.state()).toMatchObject({ phase: 'trainer', account: { uid: 'a' } });
+  });
+
+  test('a report of the same account keeps its scope open', async () => {
+    const app = await restartSignedIn();
+    const { scope } = app.state();
+    await app.signIn('a');
+    expect(app.state().scope).toBe(scope);
+    expect(scope.signal.aborted).toBe(false);
+  });
+
+  test('a report of no account closes the last one', async () => {
+    const app = await restartSignedIn();
+    await app.signOut();
+    expect(app.state()).toEqual({ phase: 'visitor' });
+  });
+
+  test('an account that signed out does not open at the next start', async () => {
+    const app = await restartSignedIn();
+    await app.signOut();
+    const restarted = start(Object.fromEntries(app.storage.values));
+    await settle();
+    expect(restarted.state()).toEqual({ phase: 'starting' });
+  });
 });
 
 test.each(['{"state":{"tra', '{"state":{"trainer":{"id":7}},"version":1}'])(
@@ -72,7 +110,7 @@ test('an account deleted on another device leaves this one', async () => {
   await app.signIn('a');
   await app.answer('a', null);
   expect(app.state().phase).toBe('visitor');
-  expect(await app.storage.keys()).toEqual(['account/b/profile']);
+  expect(await app.storage.keys()).toEqual(['account/b/profile', 'lastAccount']);
 });
 
 test('a build names the settings that it lacks', () => {

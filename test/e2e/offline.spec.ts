@@ -18,7 +18,8 @@ import {
   tab,
   test,
 } from './support/fixtures';
-import { goOffline, NETWORK_ERRORS } from './support/network';
+import { savedKeys } from './support/messages';
+import { goOffline, NETWORK_ERRORS, stallBackend } from './support/network';
 import { addCreature, entryRows, pickSpecies, rowLabels, tradeSwitch } from './support/storage';
 import { chooseFile, openImport } from './support/transfer';
 
@@ -63,6 +64,16 @@ const waitOut = (page, locator) =>
     await page.clock.fastForward(16_000);
     await expect(locator).toBeVisible({ timeout: 4000 });
   }).toPass({ intervals: [0], timeout: 60_000 });
+
+test('storage opens from a cold start while the connection is stalled', async ({ page }) => {
+  await openStorage(page);
+  await expect.poll(async () => (await savedKeys(page)).join()).toContain('entries/copy');
+
+  await stallBackend(page);
+  await page.reload();
+
+  await expect(entryRows(page)).toHaveCount(2);
+});
 
 test('offline edits survive an offline restart and reach a second device', async ({ page, newDevice }) => {
   const { trainer } = await openStorage(page);
