@@ -1,8 +1,14 @@
 import { PROJECT_ID, type Addresses } from './addresses';
 
+const LINK_LABELS = {
+  EMAIL_SIGNIN: 'Sign-in link',
+  PASSWORD_RESET: 'Password reset link (put the new password in it)',
+  VERIFY_EMAIL: 'Address verification link',
+} as const;
+
 export interface Mail {
   email: string;
-  requestType: 'EMAIL_SIGNIN' | 'PASSWORD_RESET';
+  requestType: keyof typeof LINK_LABELS;
   oobLink: string;
 }
 
@@ -18,9 +24,7 @@ export function printMailAsSent(addresses: Addresses): void {
     for (const { email, requestType, oobLink } of await unusedMail(addresses)) {
       if (printed.has(oobLink)) continue;
       printed.add(oobLink);
-      const kind =
-        requestType === 'EMAIL_SIGNIN' ? 'Sign-in link' : 'Password reset link (put the new password in it)';
-      console.log(`\n${kind} for ${email}:\n${oobLink}\n`);
+      console.log(`\n${LINK_LABELS[requestType]} for ${email}:\n${oobLink}\n`);
     }
   }
   setInterval(() => void printNew().catch(() => undefined), 1000);

@@ -58,6 +58,19 @@ test('check 1: a new account starts with an empty Storage, Wishlist and Trades',
   await expect(heading(page, 'No trades yet')).toBeVisible();
 });
 
+test('signing up sends a link that verifies the address', async ({ page }) => {
+  const email = `verify${Date.now()}@example.com`;
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Create account' }).click();
+  await field(page, 'Email').fill(email);
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Create account').click();
+
+  await expect
+    .poll(() => unusedMail(addresses))
+    .toContainEqual(expect.objectContaining({ email, requestType: 'VERIFY_EMAIL' }));
+});
+
 test('a refused or stalled sign-in says so and keeps the input', async ({ page, consoleErrors }) => {
   consoleErrors.allow(REFUSED_REQUEST, NETWORK_ERRORS);
   const trainer = await newTrainer();

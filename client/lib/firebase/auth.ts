@@ -2,6 +2,7 @@ import { FirebaseError } from 'firebase/app';
 import {
   createUserWithEmailAndPassword,
   onAuthStateChanged,
+  sendEmailVerification,
   sendPasswordResetEmail,
   sendSignInLinkToEmail,
   signInWithEmailAndPassword,
@@ -47,7 +48,13 @@ export function createAuthService({ auth }: FirebaseHandles): AuthService {
   return {
     watch: (listener) =>
       onAuthStateChanged(auth, (user) => listener(user && { uid: user.uid, email: user.email ?? '' })),
-    signUp: (email, password) => attempt(() => createUserWithEmailAndPassword(auth, email, password)),
+    signUp: (email, password) =>
+      attempt(async () => {
+        const { user } = await createUserWithEmailAndPassword(auth, email, password);
+        // Firebase removes an unverified account's password at its first email-link sign-in.
+        // Verification is optional, so a failure to send must not fail the sign-up.
+        sendEmailVerification(user).catch(() => undefined);
+      }),
     signIn: (email, password) => attempt(() => signInWithEmailAndPassword(auth, email, password)),
     sendSignInLink: (email, url) =>
       attempt(() => sendSignInLinkToEmail(auth, email, { url, handleCodeInApp: true })),
