@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomCoverContext, useBottomClearance } from './clearance';
 import { FormScrollView } from './FormScrollView';
+import { Heading } from './Heading';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
 
 export interface ScreenProps {
   title?: string;
@@ -49,16 +49,7 @@ export function Screen({
             {!topRow && navigation?.canGoBack() && (
               <IconButton icon="chevron-left" label="Back" onPress={navigation.goBack} />
             )}
-            <View className="flex-1">
-              <Text variant="title" role="heading" aria-level={1} maxFontSizeMultiplier={1.4}>
-                {title}
-              </Text>
-              {subtitle ? (
-                <Text variant="caption" maxFontSizeMultiplier={1.4}>
-                  {subtitle}
-                </Text>
-              ) : null}
-            </View>
+            <Heading level={1} title={title} subtitle={subtitle} />
             {actions}
           </View>
         )}

@@ -4,9 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomCoverContext, useKeyboardOpen } from './clearance';
 import { FocusedInputContext, FormScrollView } from './FormScrollView';
+import { Heading } from './Heading';
 import { IconButton } from './IconButton';
 import { SheetModal } from './SheetModal';
-import { Text } from './Text';
 import { ToastHost } from './toast';
 
 interface Props {
@@ -48,16 +48,7 @@ export function Sheet({
             className={`z-10 w-full max-w-page shrink self-center overflow-hidden rounded-3xl border border-edge bg-page ${tall ? 'h-[720px]' : ''}`}
           >
             <View className="flex-row items-center gap-2 p-4 pb-3">
-              <View className="flex-1">
-                <Text variant="figure" role="heading" aria-level={2} maxFontSizeMultiplier={1.4}>
-                  {title}
-                </Text>
-                {subtitle ? (
-                  <Text variant="caption" maxFontSizeMultiplier={1.4}>
-                    {subtitle}
-                  </Text>
-                ) : null}
-              </View>
+              <Heading level={2} title={title} subtitle={subtitle} />
               <IconButton icon="close" label="Close" onPress={onClose} />
             </View>
             {tall ? (
