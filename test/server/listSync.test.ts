@@ -15,7 +15,7 @@ import { PROJECT_ID } from '../../dev/stack/addresses';
 import { MemoryStorage } from '../support/memoryStorage';
 import { addresses, appProject } from '../support/stack';
 
-jest.mock('@/lib/connection', () => ({ isOnline: () => true }));
+jest.mock('@/lib/connection', () => ({ isOnline: () => true, TIME_LIMIT_MS: 15_000 }));
 // The SDK logs every refusal, and these tests cause them on purpose.
 setLogLevel('silent');
 

@@ -7,6 +7,7 @@ import { unreachableError } from '@/lib/serviceError';
 import type { RemoteList } from '@/lib/services/lists';
 import { openCollection, type Collection } from '@/store/collection';
 
+import { entryOf } from '../../../dev/demo/fields';
 import { MemoryLists } from '../../support/memoryLists';
 import { MemoryStorage } from '../../support/memoryStorage';
 
@@ -19,21 +20,8 @@ export const pass = (ms: number) => jest.advanceTimersByTimeAsync(ms);
 /** Long enough for every time limit, retry and save. */
 export const settle = () => pass(2 * MINUTE);
 
-export const creature = (fields: Partial<EntryFields> = {}): EntryFields => ({
-  speciesId: 149,
-  cp: 1500,
-  level: 30,
-  shiny: false,
-  fastMoveId: 204,
-  chargedMoveIds: [83],
-  traits: [],
-  gender: null,
-  catchYear: null,
-  note: '',
-  tradeable: true,
-  importKey: null,
-  ...fields,
-});
+export const creature = (fields: Partial<EntryFields> = {}): EntryFields =>
+  entryOf({ cp: 1500, fastMoveId: 204, chargedMoveIds: [83], ...fields });
 
 export const creatures = (count: number, fields: Partial<EntryFields> = {}) =>
   Array.from({ length: count }, (_, row) => creature({ cp: 10 + (row % 9000), ...fields }));
