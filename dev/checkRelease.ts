@@ -8,29 +8,41 @@ import { exportApp } from './stack/expo';
 import { runCommand, SetupError } from './stack/lifetime';
 
 const PLATFORMS = ['ios', 'android'];
-const OUTPUT = path.join(ROOT, 'client/dist');
+const OUTPUT_DIRECTORY = path.join(ROOT, 'client/dist');
+
+interface SourceMap {
+  sources: string[];
+  sourcesContent: (string | null)[];
+}
 
 function checkBundle(platform: string): void {
-  const folder = path.join(OUTPUT, '_expo/static/js', platform);
-  const file = path.join(folder, readdirSync(folder).find((name) => !name.endsWith('.map')) ?? '');
+  const directory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
+  const file = path.join(directory, readdirSync(directory).find((name) => !name.endsWith('.map')) ?? '');
   const bundle = readFileSync(file);
-  const { sources } = JSON.parse(readFileSync(`${file}.map`, 'utf8')) as { sources: string[] };
+  const { sources, sourcesContent } = JSON.parse(readFileSync(`${file}.map`, 'utf8')) as SourceMap;
   if (!sources.includes('/client/index.ts'))
     throw new SetupError(`The ${platform} bundle lacks the production entry point.`);
 
-  const strays = [
+  // NativeWind's style module starts as an empty file, and the export succeeds even if it stays empty.
+  const stylesIndex = sources.findIndex((source) => source.endsWith(`css-interop/.cache/${platform}.js`));
+  if (!sourcesContent[stylesIndex]?.includes('bg-page'))
+    throw new SetupError(`The ${platform} bundle lacks the compiled NativeWind styles.`);
+
+  const developmentContent = [
     ...sources.filter((source) => /^\/(dev|test)\//.test(source)),
     ...[PASSWORD, PROJECT_ID].filter((text) => bundle.includes(text)),
   ];
-  if (strays.length > 0)
-    throw new SetupError(`The ${platform} bundle holds development code: ${strays.join(', ')}`);
+  if (developmentContent.length > 0)
+    throw new SetupError(
+      `The ${platform} bundle contains development code: ${developmentContent.join(', ')}`,
+    );
   console.log(
     `${platform}: ${sources.length} modules, ${(bundle.length / 1e6).toFixed(1)} MB, nothing from dev/ or test/`,
   );
 }
 
 runCommand(async () => {
-  await exportApp('client', OUTPUT, [
+  await exportApp('client', OUTPUT_DIRECTORY, [
     ...PLATFORMS.map((platform) => `--platform=${platform}`),
     '--source-maps',
   ]);
