@@ -10,12 +10,15 @@ export const { db } = admin;
 
 export const newTrainer = (fields = {}) => makeTrainer(admin, fields);
 
+/** Firestore's web transport requests this image when a channel closes, and the test browser resolves no outside host. */
+const CONNECTIVITY_PROBE = /net::ERR_\w+ https:\/\/www\.google\.com\/images\/cleardot\.gif/;
+
 export const test = base.extend({
   /** Any console error or uncaught exception fails the test, unless it first calls `consoleErrors.allow(pattern)`. */
   consoleErrors: [
     async ({ context }, provide) => {
       const seen = [];
-      const allowed = [];
+      const allowed = [CONNECTIVITY_PROBE];
       const watch = async (device) => {
         // Under `npm run test:serve`, saving a file must not reload a page in the middle of a test.
         await device.routeWebSocket(/\/(hot|message)\b/, () => undefined);
