@@ -11,7 +11,7 @@ import { addressesAt, LOOPBACK, type Addresses } from './stack/addresses';
 import { connectAdmin } from './stack/admin';
 import { startEmulators } from './stack/emulators';
 import { LOCAL } from './stack/environment';
-import { startExpo } from './stack/expo';
+import { prebuildWebBundle, startExpo } from './stack/expo';
 import { onEnd, runCommand } from './stack/lifetime';
 import { printMailAsSent } from './stack/mail';
 import { checkPrerequisites } from './stack/prerequisites';
@@ -53,6 +53,8 @@ runCommand(async () => {
   await seedCommunity(admin);
 
   const expo = await startExpo(addresses);
+  console.log('Bundling the app. The first time takes a few minutes…');
+  await prebuildWebBundle(addresses);
   printWelcome(addresses);
   printMailAsSent(addresses);
   return Promise.race([expo.exit, emulators.failure]);
