@@ -2,6 +2,7 @@ import { test as base, expect } from '@playwright/test';
 
 import { makeTrainer, PASSWORD } from '../../../dev/demo/arrange';
 import { appProject } from '../../support/stack';
+import { trackListenChannels } from './listenChannels';
 
 export { expect };
 
@@ -14,6 +15,13 @@ export const newTrainer = (fields = {}) => makeTrainer(admin, fields);
 const CONNECTIVITY_PROBE = /net::ERR_\w+ https:\/\/www\.google\.com\/images\/cleardot\.gif/;
 
 export const test = base.extend({
+  context: async ({ context }, provide) => {
+    const removeListeners = trackListenChannels(context);
+    await provide(context);
+    await Promise.all(context.pages().map((page) => page.close()));
+    await removeListeners();
+  },
+
   /** Any console error or uncaught exception fails the test, unless it first calls `consoleErrors.allow(pattern)`. */
   consoleErrors: [
     async ({ context }, provide) => {
@@ -40,14 +48,15 @@ export const test = base.extend({
 
   /** Opens another device: a page in a browser context of its own. */
   newDevice: async ({ browser, consoleErrors }, provide) => {
-    const devices = [];
+    const teardowns = [];
     await provide(async (options = {}) => {
       const device = await browser.newContext(options);
-      devices.push(device);
+      const removeListeners = trackListenChannels(device);
+      teardowns.push(() => device.close().then(removeListeners));
       await consoleErrors.watch(device);
       return device.newPage();
     });
-    await Promise.all(devices.map((device) => device.close()));
+    await Promise.all(teardowns.map((teardown) => teardown()));
   },
 });
 
