@@ -61,6 +61,7 @@ export function MessageList({ thread, trainerName }: { thread: Thread; trainerNa
       // Android's default clipping disables text selection in the rows.
       removeClippedSubviews={false}
       initialNumToRender={15}
+      windowSize={5}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"

@@ -42,6 +42,12 @@ export function SwipeRow({
   // In a browser, the end of a swipe also counts as a press.
   const swiped = useRef(false);
 
+  // A new callback makes Swipeable rebuild its gestures, so a recycled row passes `onDelete` through a ref.
+  const latestOnDelete = useRef(onDelete);
+  useEffect(() => {
+    latestOnDelete.current = onDelete;
+  }, [onDelete]);
+
   useEffect(() => {
     if (swiped.current) swipeable.current?.reset();
     swiped.current = false;
@@ -56,7 +62,7 @@ export function SwipeRow({
       onSwipeableWillClose={() => setTimeout(() => (swiped.current = false), 200)}
       onSwipeableWillOpen={() => {
         swipeable.current?.close();
-        onDelete();
+        latestOnDelete.current();
       }}
     >
       <View className={`flex-row rounded-3xl border bg-card ${selected ? 'border-brand' : 'border-edge'}`}>
