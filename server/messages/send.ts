@@ -35,13 +35,14 @@ async function deliver(
   transaction: Transaction,
 ): Promise<void> {
   const { db, uid } = call;
-  const read = (path: string): Promise<DocumentSnapshot> => db.doc(path).get();
-  const [{ caller, other }, conversation, stored, log, partners] = await Promise.all([
+  const [{ caller, other }, [conversation, stored, log, partners]] = await Promise.all([
     readContact(call, trainerId, transaction),
-    read(paths.conversation(uid, trainerId)),
-    read(`${paths.messages(uid, trainerId)}/${id}`),
-    read(paths.sendLog(uid)),
-    read(paths.partners(uid, trainerId)),
+    db.getAll(
+      db.doc(paths.conversation(uid, trainerId)),
+      db.doc(`${paths.messages(uid, trainerId)}/${id}`),
+      db.doc(paths.sendLog(uid)),
+      db.doc(paths.partners(uid, trainerId)),
+    ) as Promise<[DocumentSnapshot, DocumentSnapshot, DocumentSnapshot, DocumentSnapshot]>,
   ]);
   if (!other.isPublic && !conversation.exists && !partners.exists) throw unreachable();
   if (stored.exists) {
