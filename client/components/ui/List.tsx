@@ -6,9 +6,6 @@ import { useBottomClearance } from './clearance';
 import { ErrorNotice } from './Notice';
 import { FailedState, LoadingState } from './States';
 
-/** Every row within this distance of the viewport renders again at each keystroke, filter and sort. */
-const DRAW_DISTANCE = 150;
-
 interface Props<Item> extends Pick<FlashListProps<Item>, 'onEndReached' | 'onRefresh' | 'refreshing'> {
   items: readonly Item[];
   keyOf: (item: Item) => string;
@@ -63,7 +60,6 @@ export function List<Item>(props: Props<Item>): ReactNode {
       data={items}
       keyExtractor={keyOf}
       numColumns={columns}
-      drawDistance={DRAW_DISTANCE}
       renderItem={({ item }) => <View className="grow px-1.5 pb-3">{renderItem(item)}</View>}
       ListHeaderComponent={header ? <View className="gap-3 px-1.5 pb-3">{header}</View> : null}
       ListFooterComponent={
