@@ -49,7 +49,7 @@ export function Labelled({
 
 type Props = InputProps & LabelProps;
 
-export function TextField({ hint, error, className, ...input }: Props): ReactNode {
+function TextField({ hint, error, className, ...input }: Props): ReactNode {
   return (
     <Labelled label={input.label} hint={hint} error={error} className={className}>
       <Input invalid={Boolean(error)} {...input} />

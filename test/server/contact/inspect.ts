@@ -18,7 +18,7 @@ export const expectRefused = (db, call, [code, message]) =>
     expect(call()).rejects.toMatchObject({ code, message: expect.stringContaining(message) }),
   );
 
-export const conversationOf = async (db, one, other) =>
+const conversationOf = async (db, one, other) =>
   (await db.doc(paths.conversation(one.id, other.id)).get()).data();
 
 export const chatSeenBy = async (db, viewer, other) =>
