@@ -24,6 +24,7 @@ import {
   test,
 } from './support/fixtures';
 import { goOffline, NETWORK_ERRORS, REFUSED_REQUEST } from './support/network';
+import { tradeSwitch } from './support/storage';
 
 const MARKUP = '"><img src=x onerror=alert(1)><b>';
 const DRAGONITE = { shiny: true, cp: 1500, fastMoveId: 204, note: MARKUP };
@@ -196,6 +197,25 @@ test('signed in, a link opens from a cold start in any case, and follows a renam
   await db.doc(paths.name(formerName)).delete();
   await button(page, 'Back').click();
   await expect(heading(page, WORDING.profileUnavailable)).toBeVisible();
+});
+
+test('the image is drawn again once queued edits have synced', async ({ page }) => {
+  await signIn(page, await ownerWith([DRAGONITE]));
+  await expect(tradeSwitch(page, '')).toBeChecked();
+  let releaseWrites;
+  const writesReleased = new Promise((resolve) => (releaseWrites = resolve));
+  await page.route('**/Write/channel*', (route) => writesReleased.then(() => route.fallback()));
+  await tradeSwitch(page, '').click();
+  await button(page, 'Share your profile').click();
+  await button(page, 'Image').click();
+  await expect(sheet(page)).toContainText('once they have synced');
+  await expect(page.getByLabel('Your best offers and wishes')).toBeVisible();
+
+  const cardRequest = page.waitForRequest('**/card/*.png');
+  releaseWrites();
+
+  await cardRequest;
+  await expect(sheet(page)).not.toContainText('once they have synced');
 });
 
 test('a trainer shares their image, and everything else with no connection', async ({

@@ -4,10 +4,11 @@ import type { ReactNode } from 'react';
 import { Image, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { ErrorNotice } from '@/components/ui/Notice';
+import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { FailedState, LoadingState } from '@/components/ui/States';
 import { useTrainer } from '@/context/account';
 import { useServices } from '@/context/app';
+import { useSyncStatus } from '@/context/collection';
 import { shareFile } from '@/lib/device/files';
 
 import { PrivateNotice } from './PrivateNotice';
@@ -16,12 +17,14 @@ export function ImageFormat(): ReactNode {
   const { trainerName, isPublic } = useTrainer();
   const { showcase, links } = useServices();
   const url = cardLink(links.siteUrl, trainerName);
+  // The server draws the image, so it is fetched again once the queued edits have arrived.
+  const isSyncing = useSyncStatus().sending > 0;
   const {
     data: card,
     error,
     refetch,
   } = useQuery({
-    queryKey: ['card', url],
+    queryKey: ['card', url, isSyncing],
     queryFn: () => showcase.card(url),
     enabled: isPublic,
     gcTime: 0,
@@ -50,6 +53,7 @@ export function ImageFormat(): ReactNode {
           <LoadingState label="Drawing" />
         )}
       </View>
+      {isSyncing && <Notice icon="sync" message="Your latest changes will show once they have synced." />}
       <ErrorNotice error={sharing.error} />
       <Button
         icon="share-variant"
