@@ -66,7 +66,10 @@ test('check 11: a blocked trainer cannot find the blocker in search, and sending
 
 test('a trainer is reported and blocked from their profile, and unblocked in Settings after hiding', async ({
   page,
+  consoleErrors,
 }) => {
+  // Blocking refetches the open profile, and its counts are refused if Bob hides before they arrive.
+  consoleErrors.allow(/status of 403.*runAggregationQuery/);
   const [ann, bob] = await Promise.all([newTrainer(), makeProfile(db)]);
   const read = async (path) => (await db.doc(path).get()).data();
   await signIn(page, ann);
