@@ -39,6 +39,8 @@ function onPhone(platform) {
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 240_000,
+  // The workers share one emulator, which needs CPU time of its own.
+  maxWorkers: 2,
   projects: [...['domain', 'client', 'rules', 'server'].map(onNode), ...['ios', 'android'].map(onPhone)],
 };
