@@ -3,6 +3,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useBottomClearance } from './clearance';
+import { ListCell } from './ListCell';
 import { ErrorNotice } from './Notice';
 import { FailedState, LoadingState } from './States';
 
@@ -60,6 +61,7 @@ export function List<Item>(props: Props<Item>): ReactNode {
       data={items}
       keyExtractor={keyOf}
       numColumns={columns}
+      CellRendererComponent={ListCell}
       renderItem={({ item }) => <View className="grow px-1.5 pb-3">{renderItem(item)}</View>}
       ListHeaderComponent={header ? <View className="gap-3 px-1.5 pb-3">{header}</View> : null}
       ListFooterComponent={
