@@ -86,6 +86,7 @@ test('check 9: offline, a thread shows saved messages and a banner and cannot se
   await expect(bubble(page, 'Message 5')).toHaveCount(0);
 
   await goOnline();
+  await scrollBackTo(page, 'Message 1');
   await button(page, 'Send').click();
   await expect(bubble(page, 'On my way')).toContainText(/\d:\d\d/);
   await expect(bubble(page, 'On my way')).toBeInViewport();
